@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { readWeekdays, readTimeRange } from '../../domain/consultation/weekly-hours.js';
+import { readDate } from '../../domain/typed-input.js';
+
+const setting = (read, expected) =>
+	z
+		.string()
+		.transform((text, context) => {
+			const value = read(text);
+			if (value === null) context.addIssue({ code: 'custom', message: `expected ${expected}` });
+			return value ?? z.NEVER;
+		})
+		.optional();
+
+function readDates(text) {
+	const dates = text
+		.split(',')
+		.filter((part) => part.trim())
+		.map(readDate);
+	return dates.includes(null) ? null : dates;
+}
+
+/** SERVICE_HOURS, SERVICE_DAYS and EXTRA_HOLIDAYS, as `serviceCalendar` takes them. */
+export const serviceCalendarSettings = {
+	serviceHours: setting(readTimeRange, 'hours such as 09:00-18:00'),
+	serviceDays: setting(readWeekdays, 'days such as mon-fri or mon,wed,sat'),
+	extraHolidays: setting(readDates, 'dates such as 2028-01-26,2028-01-27'),
+};
