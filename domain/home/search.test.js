@@ -1,0 +1,63 @@
+import fc from 'fast-check';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { searchServices } from './search.js';
+import { SERVICES } from './services.js';
+
+const idsFor = (query) => searchServices(query).map(({ service }) => service.id);
+
+const BEST_MATCHES = {
+	'everyday words': { 병원비: 'claims', borrow: 'loan', 연말정산: 'certificates', 'font size': 'settings' },
+	'initial consonants': { ㅂㅎㄱ: 'claims', ㄷㅊ: 'loan', ㅎㅍㅋ: 'happyCall', ㅂㅈㅂㅅ: 'coverage' },
+	'initials that the keyboard joined into one letter': { ㅂㅈㅄ: 'coverage' },
+	'a syllable still being typed': { 증ㅁ: 'certificates', 증며: 'certificates', 햎: 'happyCall' },
+	sentences: {
+		'병원비 받고 싶어요': 'claims',
+		이사했어요: 'profile',
+		'I want to borrow money': 'loan',
+		'forgot my password': 'security',
+	},
+	'stray spaces, case and width': { ' 보험금청구 ': 'claims', ＬＯＡＮ: 'loan', Email: 'profile' },
+	'decomposed Hangul': { ['병원비'.normalize('NFD')]: 'claims' },
+	'Korean typed on the English layout': { eocnf: 'loan', quddnjsql: 'claims' },
+};
+
+for (const [kind, cases] of Object.entries(BEST_MATCHES)) {
+	test(`search understands ${kind}`, () => {
+		for (const [query, id] of Object.entries(cases)) assert.equal(idsFor(query)[0], id, query);
+	});
+}
+
+test('each service is the first result for its own name, in both languages', () => {
+	for (const { id, name } of SERVICES) {
+		assert.equal(idsFor(name.en)[0], id);
+		assert.equal(idsFor(name.ko)[0], id);
+	}
+});
+
+test('each everyday word finds its service', () => {
+	for (const { id, words } of SERVICES) {
+		for (const word of words.split(',')) assert.ok(idsFor(word).includes(id), word);
+	}
+});
+
+test('a result names the everyday word that matched, but not its own name', () => {
+	assert.equal(searchServices('병원비')[0].word, '병원비');
+	assert.equal(searchServices('대출')[0].word, null);
+});
+
+test('blank text, symbols and the middle of an English word find nothing', () => {
+	for (const query of ['', '   ', '.*', '(', 'orrow', '피자']) assert.deepEqual(idsFor(query), [], query);
+});
+
+test('any text gives a list without repeats', () => {
+	const texts = fc.oneof(
+		fc.string({ unit: 'binary' }),
+		fc.stringMatching(/^[a-zA-Z ㄱ-ㅣ]{1,12}$/),
+		fc.stringMatching(/^[a-zA-Z ]{4,12}$/),
+	);
+	fc.assert(
+		fc.property(texts, (text) => new Set(idsFor(text)).size === idsFor(text).length),
+		{ seed: 1, numRuns: 600 },
+	);
+});
