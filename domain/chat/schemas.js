@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { idField, textField } from '../fields.js';
+import { MAX_MESSAGE_LENGTH } from './messages.js';
+
+const seq = z
+	.int()
+	.min(0)
+	.max(2 ** 31 - 1);
+const clientId = z.string('required').regex(/^[\w.:-]{1,64}$/, 'invalid_id');
+
+export const messageTextField = textField(MAX_MESSAGE_LENGTH);
+
+export const staffMessageSchema = z.object({ clientId, text: messageTextField });
+
+export const customerMessageSchema = z
+	.object({
+		clientId,
+		text: messageTextField.optional(),
+		mediaId: idField.optional(),
+		diagnosisId: idField.optional(),
+	})
+	.refine((message) => [message.text, message.mediaId, message.diagnosisId].filter(Boolean).length === 1, {
+		path: ['text'],
+		message: 'one_of_text_image_or_report',
+	});
+
+export const joinSchema = z.object({ afterSeq: seq.optional() });
+export const readSchema = z.object({ seq });

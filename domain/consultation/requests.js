@@ -1,0 +1,49 @@
+import { MINUTE_MS } from '../dates.js';
+import { stateMachine } from '../state-machine.js';
+import { slotEnd } from './slots.js';
+
+export const CHANNELS = ['call', 'chat'];
+export const EXPERT_FIELDS = ['protection', 'medical', 'retirement'];
+/** What a customer can ask about without a report. A report adds its findings. */
+export const GENERAL_TOPICS = ['overall', 'premiums', 'family', 'retirement'];
+
+export const MAX_QUESTION_LENGTH = 1000;
+export const MAX_COMMENT_LENGTH = 500;
+export const MAX_TOPICS = 30;
+export const REMINDER_MINUTES = 60;
+const EARLY_ENTRY_MINUTES = 10;
+
+/** A new time needs a new confirmation, so rescheduling leads back to `requested`. */
+export const consultationStates = stateMachine('consultation', {
+	requested: ['scheduled', 'cancelled'],
+	scheduled: ['requested', 'done', 'cancelled'],
+	done: [],
+	cancelled: [],
+});
+
+export const isOpenRequest = (request) => consultationStates.openStates.includes(request.status);
+
+/** Where an open request stands against the clock: `upcoming`, `live` or `passed`. */
+export function timing(request, now) {
+	if (new Date(now) >= slotEnd(request.preferredAt)) return 'passed';
+	const entry = new Date(request.preferredAt) - EARLY_ENTRY_MINUTES * MINUTE_MS;
+	return new Date(now) >= entry ? 'live' : 'upcoming';
+}
+
+/** All that the expert learns about who is asking. The app shows the same before sending. */
+export const contactForExpert = ({ name, mobile }, channel) => ({
+	name,
+	mobile: channel === 'call' ? mobile : null,
+});
+
+/** A finding as a topic. It carries no amount, insurer or policy: those stay in the report. */
+export const topicOf = ({ id, kind, category }) => ({ id, kind, category: category ?? null });
+
+export const generalTopic = (id) => ({ id, kind: 'general', category: null });
+
+/** The finding that the customer came from, or else the report's three most important. */
+export function suggestedTopicIds(findings, findingId) {
+	const ids = findings.map((finding) => finding.id);
+	if (ids.includes(findingId)) return [findingId];
+	return ids.length > 0 ? ids.slice(0, 3) : ['overall'];
+}
