@@ -1,0 +1,153 @@
+import { BASIS } from '../categories.js';
+import { readCode } from './codes.js';
+import { plainName, tagsOf } from './parts.js';
+
+/**
+ * @typedef {object} Reading
+ * @property {string} category One of the six, or `other`.
+ * @property {'lumpSum'|'perDay'|'perEvent'|'indemnity'} basis
+ * @property {'any'|'illness'|'accident'|'narrow'|'unclear'} scope
+ * @property {'any'|'illness'|'accident'} cause What sets the benefit off, whatever else limits it.
+ * @property {string|null} limit Why the scope is `narrow` or `unclear`.
+ * @property {'cancer'|'brain'|'heart'|null} topic The disease that the line is about.
+ * @property {string} benefit Lines of one policy that share this are alternatives.
+ */
+
+// In the order that best explains why a line is left out.
+const LIMITS = [
+	'traffic',
+	'minorCancer',
+	'recurrent',
+	'intensiveCare',
+	'carer',
+	'room',
+	'prescription',
+	'outpatient',
+	'facility',
+	'treatment',
+	'specific',
+	'graded',
+	'severeOnly',
+	'longStay',
+	'instalments',
+	'conditional',
+];
+const TOPICS = ['cancer', 'brain', 'heart'];
+
+function categoryOf(tags) {
+	const has = (tag) => tags.has(tag);
+	if (has('outside')) return 'other';
+	if (has('indemnity')) return 'medical';
+	if (has('death')) return 'death';
+	if (has('disability')) return 'disability';
+	if (has('surgery') && !(has('stay') && has('daily'))) return 'surgery';
+	if (has('graded') && !has('stay') && !has('diagnosis') && !has('treatment')) return 'surgery';
+	if (has('stay') || (has('daily') && (has('carer') || has('room')))) return 'hospital';
+	if (has('cancer')) return 'cancer';
+	if (has('benefitSchedule') && !has('diagnosis') && (has('uninsuredItem') || !has('treatment'))) {
+		return has('uninsured') || has('illness') || has('accident') ? 'medical' : 'other';
+	}
+	return 'other';
+}
+
+function causeOf(tags) {
+	if (tags.has('accident')) return tags.has('illness') ? 'any' : 'accident';
+	return tags.has('illness') || TOPICS.some((topic) => tags.has(topic)) ? 'illness' : 'any';
+}
+
+/** 통합암 is sold as one line per organ group, which together are general cancer cover. */
+const isOrganGroup = (tags, category) => category === 'cancer' && tags.has('organGroups');
+
+function limitOf(tags, category) {
+	const byOrgan = isOrganGroup(tags, category);
+	const stated = LIMITS.find((limit) => tags.has(limit) && !(byOrgan && limit === 'specific'));
+	if (stated) return stated;
+	if (!byOrgan && (tags.has('organ') || tags.has('numberedList'))) return 'specific';
+	if (category !== 'cancer' && tags.has('cancer')) return 'specific';
+	if (category === 'surgery' && (tags.has('numberedKind') || tags.has('number'))) return 'graded';
+	if (category === 'disability' && (tags.has('partRange') || tags.has('numberedKind'))) return 'severeOnly';
+	return null;
+}
+
+/** A death benefit that also pays on severe disability still pays in full on death. */
+function withoutDisabilityHalf(tags) {
+	if (tags.has('death') && tags.has('disability')) tags.delete('severeOnly');
+	return tags;
+}
+
+/** Whether a name without a code says enough to be counted. */
+function statesItsBenefit(tags, category, cause) {
+	if (category === 'cancer') return tags.has('diagnosis');
+	// A bare 수술특약 is nearly always graded, and a bare 후유장해 is for accidents.
+	if (category === 'surgery' || category === 'disability') return cause !== 'any' || tags.has('illness');
+	if (category === 'death') return !tags.has('diagnosis');
+	return true;
+}
+
+function reading({ category, cause, limit = null, topic = null, benefit, unclear = false }) {
+	let scope = cause;
+	if (limit) scope = 'narrow';
+	else if (unclear) scope = 'unclear';
+	return { category, basis: BASIS[category], scope, cause, limit, topic, benefit };
+}
+
+function readName(tags, benefit) {
+	const category = categoryOf(tags);
+	const cause = causeOf(tags);
+	const topic = TOPICS.find((name) => tags.has(name));
+	if (category === 'other') {
+		const isDiagnosis = tags.has('diagnosis') && !tags.has('outside');
+		const isKnown = isDiagnosis || tags.has('outside') || limitOf(tags, category) !== null;
+		return reading({ category, cause, topic: isDiagnosis ? topic : null, benefit, unclear: !isKnown });
+	}
+	return reading({
+		category,
+		cause,
+		topic,
+		limit: limitOf(tags, category),
+		benefit: isOrganGroup(tags, category) ? '통합암' : benefit,
+		unclear: tags.has('unknown') || !statesItsBenefit(tags, category, cause),
+	});
+}
+
+/** The code gives category and cause, and the name can only narrow them. */
+function narrowCode(coded, named, tags) {
+	if (coded.category === 'other') {
+		return reading({ cause: named.cause, ...coded, benefit: named.benefit, unclear: !coded.cause });
+	}
+	// A name with no benefit word in it, such as 주계약 or the product's own name, adds nothing.
+	const namesABenefit = named.category !== 'other' || tags.has('outside');
+	return reading({
+		category: coded.category,
+		cause: named.cause === 'accident' ? 'accident' : coded.cause,
+		limit: coded.limit ?? limitOf(tags, coded.category),
+		topic: coded.topic ?? named.topic,
+		benefit: named.benefit,
+		unclear: namesABenefit && (named.category !== coded.category || tags.has('unknown')),
+	});
+}
+
+/**
+ * Reads what a coverage line pays for. Its scope is `any` or `illness` only when every part of the name
+ * is understood and none of them limits it.
+ * @param {{ name: string, code?: string|null, correction?: { category: string, scope: string }|null }} line
+ * @returns {Reading}
+ */
+export function classify({ name, code, correction }) {
+	const benefit = plainName(name);
+	if (correction) {
+		const { category, scope } = correction;
+		const narrow = scope === 'narrow';
+		return reading({
+			category,
+			cause: narrow ? 'any' : scope,
+			limit: narrow ? 'conditional' : null,
+			topic: category === 'cancer' ? 'cancer' : null,
+			benefit,
+		});
+	}
+	const tags = withoutDisabilityHalf(tagsOf(benefit));
+	const named = readName(tags, benefit);
+	const coded = readCode(code);
+	return coded ? narrowCode(coded, named, tags) : named;
+}

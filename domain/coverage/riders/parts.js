@@ -1,0 +1,113 @@
+import { PARTS } from './vocabulary.js';
+
+// A stay that pays from the fourth day is the life insurers' standard; later than that is a long-stay rider.
+const LAST_ORDINARY_FIRST_DAY = 4;
+// The standard disability table starts at 3%.
+const LOWEST_DISABILITY_RATE = 3;
+
+const firstDay = (day) => (day <= LAST_ORDINARY_FIRST_DAY ? 'plain' : 'longStay');
+const rates = (from, to) => (from <= LOWEST_DISABILITY_RATE && to === 100 ? 'plain' : 'partRange');
+
+/** Phrases around a number, tried in order. Each gives one tag from the numbers that it holds. */
+const NUMBER_PHRASES = [
+	[/\d+대/y, () => 'numberedList'],
+	[/\d+(?:차|번째)/y, () => 'recurrent'],
+	[/\d+(?:[-~,]\d+)*인실/y, () => 'room'],
+	[/\d+종?(?:[-~]\d+)?(?:종|급)(?!합|신|여)/y, () => 'numberedKind'],
+	[/(\d+)%?[-~](\d+)%/y, rates],
+	[/(\d+)%이상/y, (from) => rates(from, 100)],
+	[/\d+%(?:미만|이하)?/y, () => 'partRange'],
+	[/(\d+)일이상/y, firstDay],
+	[/(\d+)일초과/y, (day) => firstDay(day + 1)],
+	[/(\d+)일?[-~]\d{2,3}일/y, firstDay],
+	[/1일|\d+일(?:한도|면책|한)/y, () => 'plain'],
+	[
+		/(\d+)[-~](\d+)/y,
+		(from, to) => (to < 10 ? 'numberedKind' : to === 100 ? rates(from, to) : firstDay(from)),
+	],
+	[/\d+(?:년|세)(?:만기|갱신|납|주기)|\d+년(?:이내|미만)?(?=\d+%|감액)|1회|\d형|15세이상/y, () => 'plain'],
+	// A product's edition (2404, 23.01) or its simplified underwriting (3.5.5, 325).
+	[/\d+(?:\.[\dn]+)+|\d{4}|3[\dn]\d/y, () => 'plain'],
+	[/\d+/y, () => 'number'],
+];
+
+const escaped = (part) => part.replace(/[-.]/g, '\\$&');
+const longestFirst = [...PARTS.keys()].sort((a, b) => b.length - a.length);
+const KNOWN_PART = new RegExp(longestFirst.map(escaped).join('|'), 'y');
+// Roman numerals and single letters mark a rider's edition.
+const LATIN_WORD = /[a-z]+/y;
+const EDITION = /^(?:[ivx]+|[a-z])$/;
+
+const TAGS = { open: ['open'], comma: ['comma'], plain: ['plain'], unknown: ['unknown'] };
+const OPENERS = '([{<【〔';
+const SEPARATORS = ')]}>】〕·ᆞ•・‧∙/_-~+&:;.';
+
+/** One spelling for all the ways to type a name: no spaces, no case, no full-width forms. */
+export const plainName = (name) =>
+	name
+		.normalize('NFKC')
+		.toLowerCase()
+		.replace(/[\s\u200B\uFEFF]/g, '')
+		.replace(/[∼〜‐-―]/g, '~');
+
+function matchAt(pattern, text, at) {
+	pattern.lastIndex = at;
+	return pattern.exec(text);
+}
+
+/** @returns {[length: number, tags: string[]]} */
+function partAt(text, at) {
+	const letter = text[at];
+	if (OPENERS.includes(letter)) return [1, TAGS.open];
+	if (letter === ',') return [1, TAGS.comma];
+	if (SEPARATORS.includes(letter)) return [1, TAGS.plain];
+	if (letter >= '0' && letter <= '9') {
+		for (const [pattern, tagOf] of NUMBER_PHRASES) {
+			const match = matchAt(pattern, text, at);
+			if (match) return [match[0].length, [tagOf(Number(match[1]), Number(match[2]))]];
+		}
+	}
+	const known = matchAt(KNOWN_PART, text, at)?.[0];
+	const latin = matchAt(LATIN_WORD, text, at)?.[0];
+	if (latin && latin.length > (known?.length ?? 0)) {
+		return [latin.length, EDITION.test(latin) ? TAGS.plain : TAGS.unknown];
+	}
+	return known ? [known.length, PARTS.get(known)] : [1, TAGS.unknown];
+}
+
+const isOrdinaryException = (tags) => tags.includes('minorCancer') || tags.includes('commonlyExcluded');
+
+/**
+ * Takes off the end of `parts` what "…제외" or "…포함" speaks of, where general cover ordinarily
+ * leaves that out. Any other exception stays, and limits the line.
+ */
+function dropException(parts, spansCommas) {
+	let dropped = false;
+	while (parts.length > 0) {
+		const last = parts.at(-1);
+		const joins = last[0] === 'plain' || (spansCommas && last[0] === 'comma');
+		const describes = dropped && (last[0] === 'numberedList' || last[0] === 'specific');
+		if (isOrdinaryException(last)) dropped = true;
+		else if (!joins && !describes) break;
+		parts.pop();
+	}
+	if (!dropped) parts.push(['conditional']);
+}
+
+/**
+ * Everything that a name says, as tags. Text that is no known part gives `unknown`.
+ * @param {string} text From `plainName`.
+ * @returns {Set<string>}
+ */
+export function tagsOf(text) {
+	const parts = [];
+	for (let at = 0; at < text.length;) {
+		const [length, tags] = partAt(text, at);
+		if (tags[0] === 'excluding' || tags[0] === 'including') dropException(parts, tags[0] === 'excluding');
+		else parts.push(tags);
+		at += length;
+	}
+	const found = new Set();
+	for (const tags of parts) for (const tag of tags) found.add(tag);
+	return found;
+}

@@ -1,0 +1,91 @@
+// The parts that Korean rider names are made of, by what each part says about the benefit.
+// A name is cut into the longest parts that match, so 간편 wins over 간, and 유사암 over 암.
+// A part missing here makes a line go uncounted. A part wrongly listed as harmless counts cover that
+// is not there, so list one only when it can never limit what is paid.
+
+const BENEFITS = {
+	death: '사망 정기특약 정기보험 종신보험 종신특약 유족',
+	disability: '후유장해 후유장애 장해',
+	surgery: '수술',
+	stay: '입원',
+	daily: '일당',
+	diagnosis: '진단 진단확정',
+	indemnity: '실손 실비 의료비 의료실비 실손의료 의료보험',
+	'indemnity stay': '입원형',
+	// The fourth generation of indemnity is split by what National Health Insurance shares in.
+	benefitSchedule: '급여',
+	'benefitSchedule uninsured': '비급여',
+	cancer: '암 악성신생물 악성종양',
+	'cancer organGroups': '통합암',
+};
+
+const CAUSES = {
+	illness: '질병 재해이외 재해외 비재해',
+	accident: '상해 재해 사고 부상 외상',
+	'accident traffic':
+		'교통 자동차 운전 대중교통 항공기 선박 철도 이륜차 자전거 보행 탑승 뺑소니 무보험차 스쿨존 승용차',
+	'accident conditional':
+		'휴일 주말 평일 업무 산업재해 산재 스포츠 레저 골프 등산 화재 붕괴 폭발 강력범죄 범죄 폭력 학교 군복무 천재지변 익사 추락 중대상해 중증외상',
+	'accident specific': '골절 화상 부식 깁스 탈구 아킬레스 인대 연골 손상 흉터 성형 절단',
+};
+
+const LIMITS = {
+	'cancer minorCancer':
+		'유사암 소액암 기타피부암 피부암 갑상선암 갑상샘암 제자리암 상피내암 경계성종양 대장점막내암 점막내암 비침습방광암 비침습성방광암 소액질병 초기갑상선암',
+	'cancer organ commonlyExcluded': '유방암 전립선암',
+	'cancer organ':
+		'위암 폐암 간암 대장암 췌장암 식도암 뇌암 골수암 혈액암 백혈병 림프종 자궁암 난소암 방광암 신장암 담낭암 담도암 후두암 두경부암 생식기암 흑색종 육종',
+	'cancer specific': '고액암 소아암 여성암 남성암 특정암 중대한암 말기암',
+	'cancer recurrent': '재진단암 재발암 전이암 이차암 잔여암 계속암',
+	recurrent: '재진단 재발 두번째 세번째 계속받는 또받는 다시받는 전이 반복',
+	'cancer treatment': '항암 카티 car-t',
+	treatment:
+		'치료 방사선 약물 표적 양성자 중입자 호르몬 면역 로봇 다빈치 검사 재활 요양 이식 시술 혈전용해 투석 호스피스 내시경 복강경 흉강경 관혈 개두 개흉 개복 마취 수혈 재건 절제 적출 치환',
+	'treatment uninsuredItem': '도수 체외충격파 증식치료 주사 mri mra 자기공명',
+	'stay intensiveCare': '중환자실 집중치료실 icu',
+	carer: '간병 간호 간병인',
+	room: '상급병실 병실 인실',
+	facility: '종합병원 상급종합병원 한방 한의원 치과 정신병원',
+	'facility commonlyExcluded': '요양병원',
+	outpatient: '통원 외래 내원 응급실',
+	'outpatient commonlyExcluded': '당일입원',
+	'outpatient indemnity': '통원형',
+	'prescription indemnity': '처방 조제 약제',
+	graded: '종수술 종별 등급 급수 신수술분류',
+	severeOnly: '고도 중증 중등도 중대한 중대 심한 말기',
+	longStay: '장기입원',
+	instalments: '생활자금 생활비 생활지원 연금 매월 월지급 매년 소득보상 소득보장 분할 교육자금 양육',
+	conditional: '해외 여행 국외 임신 출산 신생아 저체중 선천 산정특례 배우자 부모 가족',
+	'brain specific': '뇌혈관 뇌졸중 뇌출혈 뇌경색 뇌졸증 뇌질환',
+	'heart specific': '심장 심근경색 심근경색증 허혈성 허혈 심질환 심혈관 협심증 부정맥 심부전',
+	organ:
+		'두경부 소화기 호흡기 비뇨기 생식기 요로 흉곽 흉부 림프 조혈 혈액 내분비 중추신경 중피 연조직 관절 입술 구강 인두 식도 유방 자궁 난소 전립선 갑상선 췌장 담낭 담도 대장 소장 신장 방광 피부 기관 여성 남성 위 간 폐 뇌 눈 뼈 골',
+	specific:
+		'특정 고액 주요 성인병 성인질환 생활질환 다발성 다빈도 질환 부인과 희귀 난치 감염 전염병 식중독 당뇨 고혈압 치매 파킨슨 루게릭 백내장 녹내장 충수 맹장 탈장 치핵 치질 용종 결석 디스크 추간판 척추 대상포진 통풍 폐렴 결핵 천식 아토피 정신 양성 종양 신부전 간경화 ci gi ltc',
+};
+
+// Benefits that belong to none of the six, whatever else the name holds.
+const OUTSIDE = {
+	outside:
+		'배상 벌금 변호사 처리지원 합의 방어비용 면허 법률 소송 납입면제 납입지원 보험료 화재손해 재물 도난 가재 수리비 홀인원 보이스피싱 만기환급 만기보험금 만기축하 생존 축하 적립 치아 보철 임플란트 크라운 충전 장기요양 부상치료',
+};
+
+const HARMLESS = {
+	// The kind of document, and words for the money itself.
+	plain: `특약 특별약관 약관 담보 보장 보험 보험금 급여금 자금 비용 비 금 형 용 주계약 기본계약 주보험 기본 선택 의무부가 독립 계약 가입 지급 일반 종합 모든 직접 및 또는 의 시 당 본인 주피보험자 피보험자 국내 원발 추가
+		무배당 유배당 배당 무 갱신 비갱신 자동갱신 갱신계약 최초계약 만기 세만기 연만기 순수 순수보장 만기환급형 환급형 무해지 저해지 무해약 해약환급금 해지환급금 미지급 일부지급 저해약환급금 유니버셜 유니버설 변액 체증 표준 표준체 건강체 우량체 비흡연체
+		납입면제형 납입면제적용 납입면제미적용 납입면제미적용형 납면 간편 간편심사 간편가입 간편고지 일반심사 일반고지 건강고지 맞춤고지 통합간편 초간편 유병자 유병력자 노후 실속 고급 전환 계약전환
+		매회 매회지급 회당 최초 연간 한도 한 동일질병당 질병당 감액 감액없음 감액없는 감액미적용 면책 첫날부터 첫날 당일부터
+		신 뉴 new 플러스 plus 스마트 smart 다이렉트 온라인 인터넷 프리미엄 베이직 든든 든든한 더블 어린이 자녀`,
+	excluding: '제외 이외 미포함',
+	including: '포함',
+};
+
+/** Each part with its tags. */
+export const PARTS = new Map(
+	[BENEFITS, CAUSES, LIMITS, OUTSIDE, HARMLESS].flatMap((section) =>
+		Object.entries(section).flatMap(([tags, parts]) =>
+			parts.split(/\s+/).map((part) => [part, tags.split(' ')]),
+		),
+	),
+);
