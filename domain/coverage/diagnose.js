@@ -1,0 +1,66 @@
+import { CATEGORIES } from './categories.js';
+import { payingLines, totalsByCategory } from './counting.js';
+import { findingsOf } from './findings.js';
+import { DEFAULT_GUIDELINE } from './guideline.js';
+import { coverOverTime, nextDrop } from './timeline.js';
+import { addUp } from './totals.js';
+
+const NOT_THEIRS = ['otherPerson', 'unassigned', 'duplicatePolicy'];
+
+function listPolicies(distinct, lines) {
+	const insuring = new Set();
+	for (const line of lines) if (!NOT_THEIRS.includes(line.reason)) insuring.add(line.policyKey);
+	return [...distinct].map(([key, { policy, monthlyPremium }]) => ({
+		key,
+		id: policy.id ?? null,
+		source: policy.source ?? 'external',
+		insurer: policy.insurer,
+		productName: policy.productName ?? policy.policyNumber,
+		status: policy.status,
+		monthlyPremium: policy.status === 'active' ? monthlyPremium : 0,
+		insuresPerson: insuring.has(key),
+	}));
+}
+
+/** The holder pays for the whole family's policies, so only the holder's income is set against them. */
+function premiumsOf(policies, { annualIncome }, isHolder, guideline) {
+	const monthly = policies.reduce((sum, policy) => sum + policy.monthlyPremium, 0);
+	const yearly = monthly * 12;
+	return {
+		monthly,
+		percentOfIncome: isHolder && annualIncome > 0 ? Math.round((yearly * 1000) / annualIncome) / 10 : null,
+		tooHigh: isHolder && yearly * 100 > annualIncome * guideline.premiumLimitPercent,
+	};
+}
+
+/**
+ * What one person's policies would really pay on one date, against their targets, with the working.
+ * @param {object} portfolio The shape of a portfolio file: see `portfolioSchema`.
+ */
+export function diagnose(portfolio, guideline = DEFAULT_GUIDELINE) {
+	const { asOf, person, staleInsurers = [], ownOnly = false } = portfolio;
+	const { distinct, lines, profile, targets, perCategory } = addUp(portfolio, guideline);
+	const accident = totalsByCategory(payingLines(lines, 'accident'));
+	const timelines = coverOverTime(lines, profile, asOf);
+	const isHolder = (person.relation ?? 'self') === 'self';
+	const policies = listPolicies(distinct, lines).filter((policy) => isHolder || policy.insuresPerson);
+	const detailOf = (category) => ({
+		target: targets[category],
+		accident: category === 'cancer' ? null : (accident[category] ?? 0),
+		timeline: timelines[category],
+		nextDrop: nextDrop(timelines[category]),
+	});
+	const report = {
+		asOf,
+		guidelineVersion: guideline.version,
+		ownOnly,
+		person: { ...profile, isAdult: profile.age >= guideline.adultAge },
+		perCategory,
+		categories: Object.fromEntries(CATEGORIES.map((category) => [category, detailOf(category)])),
+		premiums: premiumsOf(policies, profile, isHolder, guideline),
+		policies,
+		staleInsurers,
+		lines,
+	};
+	return { ...report, findings: findingsOf(report, guideline) };
+}

@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import { dateField, lineField, optional, wonField } from '../fields.js';
+import { POLICY_STATUSES } from './categories.js';
+import { dependantsField } from './schemas.js';
+
+// The two files that people write: a portfolio for `diagnose`, and an insurer's own guideline.
+
+export const MAX_POLICIES = 20_000;
+export const MAX_LINES_PER_POLICY = 20_000;
+
+const identifier = z.preprocess(
+	(value) => (Number.isSafeInteger(value) ? String(value) : value),
+	lineField(100),
+);
+
+const loosely = (value) => (typeof value === 'string' ? value.replace(/[\s_-]/g, '').toLowerCase() : value);
+const status = z.preprocess(
+	(value) => POLICY_STATUSES.find((known) => loosely(known) === loosely(value)) ?? value,
+	z.enum(POLICY_STATUSES),
+);
+const currency = lineField(3)
+	.toUpperCase()
+	.regex(/^[A-Z]{3}$/, 'must be a three-letter code such as KRW');
+
+const line = z
+	.object({
+		name: lineField(300),
+		code: optional(lineField(20)),
+		amount: wonField,
+		currency: optional(currency),
+		insured: optional(identifier),
+		status: optional(status),
+		startDate: optional(dateField),
+		endDate: optional(dateField),
+		renewable: optional(z.union([z.boolean(), z.stringbool()], 'must be true or false')),
+	})
+	.refine(({ startDate, endDate }) => !startDate || !endDate || startDate <= endDate, {
+		path: ['endDate'],
+		error: 'is before startDate',
+	});
+
+const policy = z
+	.object({
+		insurer: lineField(100),
+		policyNumber: identifier,
+		productName: optional(lineField(300)),
+		status,
+		monthlyPremium: optional(wonField),
+		currency: optional(currency),
+		coverages: z.array(line).max(MAX_LINES_PER_POLICY),
+	})
+	.transform(({ currency: policyCurrency, coverages, ...rest }) => ({
+		...rest,
+		coverages: coverages.map((each) => ({ ...each, currency: each.currency ?? policyCurrency })),
+	}));
+
+export const portfolioSchema = z
+	.object({
+		asOf: dateField,
+		person: z.object({
+			id: identifier.default('self'),
+			birthDate: dateField,
+			annualIncome: optional(wonField),
+			dependants: optional(dependantsField),
+			debt: optional(wonField),
+		}),
+		policies: z.array(policy).max(MAX_POLICIES),
+	})
+	.refine(({ asOf, person }) => person.birthDate <= asOf, {
+		path: ['person', 'birthDate'],
+		error: 'is after asOf',
+	});
+
+const years = z.int().min(0).max(120);
+
+export const guidelineSchema = z.strictObject({
+	version: identifier,
+	assumedIncome: wonField,
+	adultAge: years,
+	death: z.strictObject({
+		minimum: wonField,
+		yearsByDependants: z.array(years).min(1).max(21),
+		seniorAge: years,
+		seniorYears: years,
+	}),
+	cancer: z
+		.strictObject({ minimum: wonField, maximum: wonField, child: wonField })
+		.refine(({ minimum, maximum }) => minimum <= maximum, { path: ['maximum'], error: 'is below minimum' }),
+	hospital: wonField,
+	surgery: wonField,
+	disability: wonField,
+	medical: wonField,
+	premiumLimitPercent: z.number().positive().max(100),
+	endsSoonYears: years,
+});

@@ -1,0 +1,96 @@
+import { shiftMonths } from '../dates.js';
+import { CATEGORIES, shareOfTarget } from './categories.js';
+import { UNREAD_REASONS } from './counting.js';
+
+// Most policies are written to end at 80 or later, so only an earlier end is news.
+const ORDINARY_END_AGE = 80;
+
+/** Most important first. */
+export const FINDING_KINDS = [
+	'gap',
+	'duplicateIndemnity',
+	'endsSoon',
+	'premiumBurden',
+	'lapsed',
+	'renewable',
+	'endsLater',
+	'unassigned',
+	'unclassified',
+	'staleInsurer',
+];
+
+/** An id is the same in every report that has the finding: `gap:death`, `lapsed`. */
+const finding = (kind, params, category = null) => ({
+	id: category ? `${kind}:${category}` : kind,
+	kind,
+	category,
+	params,
+});
+
+const sortedOnce = (names) => [...new Set(names)].sort();
+
+const gaps = ({ perCategory }) =>
+	perCategory
+		.filter(({ gap }) => gap > 0)
+		.sort((a, b) => shareOfTarget(a) - shareOfTarget(b))
+		.map(({ category, ...amounts }) => finding('gap', amounts, category));
+
+/** Two policies overlap when both repay the same kind of bill. */
+function duplicateIndemnity({ lines }) {
+	const policiesByBill = new Map();
+	for (const line of lines) {
+		if (line.category !== 'medical' || !line.live) continue;
+		for (const cause of line.cause === 'any' ? ['illness', 'accident'] : [line.cause]) {
+			const bill = `${cause}|${line.limit}`;
+			if (!policiesByBill.has(bill)) policiesByBill.set(bill, new Set());
+			policiesByBill.get(bill).add(line.policyKey);
+		}
+	}
+	const shared = new Set([...policiesByBill.values()].flatMap((keys) => (keys.size > 1 ? [...keys] : [])));
+	return shared.size > 0 ? [finding('duplicateIndemnity', { count: shared.size }, 'medical')] : [];
+}
+
+function endings({ categories, asOf }, guideline) {
+	const soon = shiftMonths(asOf, guideline.endsSoonYears * 12);
+	return CATEGORIES.flatMap((category) => {
+		const drop = categories[category].nextDrop;
+		if (drop && drop.date <= soon) return [finding('endsSoon', drop, category)];
+		return drop && drop.age < ORDINARY_END_AGE ? [finding('endsLater', drop, category)] : [];
+	});
+}
+
+function premiumBurden({ premiums, person }, { premiumLimitPercent }) {
+	if (!premiums.tooHigh) return [];
+	const { monthly, percentOfIncome } = premiums;
+	const incomeAssumed = person.assumed.includes('annualIncome');
+	return [finding('premiumBurden', { monthly, percentOfIncome, limit: premiumLimitPercent, incomeAssumed })];
+}
+
+function lapsed({ lines }) {
+	const found = lines.filter(({ reason }) => reason === 'lapsed');
+	if (found.length === 0) return [];
+	const count = new Set(found.map((line) => line.policyKey)).size;
+	return [finding('lapsed', { count, insurers: sortedOnce(found.map((line) => line.insurer)) })];
+}
+
+function countOfLines(kind, lines, test) {
+	const count = new Set(lines.filter(test).map((line) => `${line.policyKey}|${line.benefit}`)).size;
+	return count > 0 ? [finding(kind, { count })] : [];
+}
+
+const staleInsurers = ({ staleInsurers: stale }) =>
+	stale.length > 0 ? [finding('staleInsurer', { insurers: sortedOnce(stale.map(({ name }) => name)) })] : [];
+
+/** @returns {{ id: string, kind: string, category: string|null, params: object }[]} */
+export const findingsOf = (report, guideline) =>
+	[
+		...gaps(report),
+		...duplicateIndemnity(report),
+		...endings(report, guideline),
+		...premiumBurden(report, guideline),
+		...lapsed(report),
+		...countOfLines('renewable', report.lines, (line) => line.live && line.renewable),
+		...countOfLines('unassigned', report.lines, (line) => line.reason === 'unassigned'),
+		...countOfLines('unclassified', report.lines, (line) => UNREAD_REASONS.includes(line.reason)),
+		...staleInsurers(report),
+	].sort((a, b) => FINDING_KINDS.indexOf(a.kind) - FINDING_KINDS.indexOf(b.kind));
