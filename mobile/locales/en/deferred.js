@@ -1,0 +1,25 @@
+import account from './account';
+import certificates from './certificates';
+import chat from './chat';
+import claims from './claims';
+import consultation from './consultation';
+import contracts from './contracts';
+import coverage from './coverage';
+import happyCall from './happy-call';
+import health from './health';
+import loans from './loans';
+import premiums from './premiums';
+
+export default {
+	account,
+	certificates,
+	chat,
+	claims,
+	consultation,
+	contracts,
+	coverage,
+	'happy-call': happyCall,
+	health,
+	loans,
+	premiums,
+};

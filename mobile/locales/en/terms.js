@@ -1,0 +1,44 @@
+// Names of the values that Home and an area both show.
+export default {
+	contractStatus: {
+		active: 'Active',
+		lapsed: 'Lapsed',
+		paidUp: 'Paid up',
+		terminated: 'Terminated',
+		pendingConfirmation: 'Awaiting confirmation',
+	},
+	cycle: { monthly: 'Monthly', quarterly: 'Quarterly', yearly: 'Yearly', single: 'Single payment' },
+	category: {
+		death: 'Death',
+		cancer: 'Cancer',
+		hospital: 'Hospitalisation',
+		surgery: 'Surgery',
+		disability: 'Disability',
+		medical: 'Medical expense',
+		other: 'Other',
+	},
+	claimState: {
+		draft: 'Draft',
+		submitted: 'Submitted',
+		reviewing: 'In review',
+		docsRequested: 'Documents needed',
+		approved: 'Approved',
+		paid: 'Paid',
+		rejected: 'Rejected',
+	},
+	incidentType: {
+		illness: 'Illness',
+		injury: 'Injury',
+		hospitalisation: 'Hospitalisation',
+		surgery: 'Surgery',
+		outpatient: 'Outpatient',
+	},
+	applicationState: {
+		applied: 'Applied',
+		accepted: 'Accepted',
+		completed: 'Completed',
+		cancelled: 'Cancelled',
+		declined: 'Declined',
+	},
+	channel: { call: 'Call', chat: 'Chat' },
+};

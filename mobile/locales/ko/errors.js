@@ -1,0 +1,18 @@
+export default {
+	unknown: '일시적인 오류가 생겼습니다. 다시 시도해 주세요.',
+	network: '서버에 연결할 수 없습니다. 인터넷 연결을 확인하고 다시 시도해 주세요.',
+	timeout: '응답이 늦어지고 있습니다. 다시 시도해 주세요.',
+	invalid: '입력하신 내용을 확인해 주세요.',
+	required: '필수 항목입니다.',
+	not_text: '문자로 입력해 주세요.',
+	too_long: '너무 깁니다. 조금 줄여 주세요.',
+	invalid_id: '목록에서 선택해 주세요.',
+	invalid_choice: '목록에서 선택해 주세요.',
+	invalid_date: '날짜를 19880701처럼 연도부터 입력해 주세요.',
+	invalid_mobile: '휴대폰 번호를 010-1234-5678처럼 입력해 주세요.',
+	invalid_email: '이메일 주소를 name@example.com처럼 입력해 주세요.',
+	invalid_time: '시간을 선택해 주세요.',
+	invalid_amount: '금액을 500,000 또는 50만처럼 입력해 주세요.',
+	amount_too_large: '금액이 너무 큽니다.',
+	not_found: '찾으시는 내용이 없습니다. 삭제되었을 수 있습니다.',
+};

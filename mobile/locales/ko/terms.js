@@ -1,0 +1,43 @@
+export default {
+	contractStatus: {
+		active: '정상',
+		lapsed: '실효',
+		paidUp: '납입 완료',
+		terminated: '해지',
+		pendingConfirmation: '확인 대기',
+	},
+	cycle: { monthly: '월납', quarterly: '3개월납', yearly: '연납', single: '일시납' },
+	category: {
+		death: '사망',
+		cancer: '암',
+		hospital: '입원',
+		surgery: '수술',
+		disability: '후유장해',
+		medical: '실손의료비',
+		other: '기타',
+	},
+	claimState: {
+		draft: '작성 중',
+		submitted: '접수 완료',
+		reviewing: '심사 중',
+		docsRequested: '서류 보완',
+		approved: '지급 결정',
+		paid: '지급 완료',
+		rejected: '부지급',
+	},
+	incidentType: {
+		illness: '질병',
+		injury: '상해',
+		hospitalisation: '입원',
+		surgery: '수술',
+		outpatient: '통원',
+	},
+	applicationState: {
+		applied: '신청 완료',
+		accepted: '접수 완료',
+		completed: '이용 완료',
+		cancelled: '취소',
+		declined: '이용 불가',
+	},
+	channel: { call: '전화', chat: '채팅' },
+};
