@@ -1,0 +1,57 @@
+import { z } from 'zod';
+import { choiceField, dateField, lineField, mobileField, optional, textField } from '../fields.js';
+import { isAsked, MAX_NOTE_LENGTH, wishableDates } from './applications.js';
+import { REGION_IDS } from './regions.js';
+
+export const noteField = textField(MAX_NOTE_LENGTH);
+
+const wishedDate = ({ min, max }) =>
+	dateField.refine((date) => date >= min && date <= max, {
+		message: 'date_out_of_range',
+		params: { min, max },
+	});
+
+/** One schema for each type of field that a service's form may have. */
+const ANSWER_SCHEMAS = {
+	choice: ({ options }) => choiceField(options.map(({ value }) => value)),
+	line: () => lineField(100),
+	text: () => noteField,
+	mobile: () => mobileField,
+	dates: ({ maxCount }, today) =>
+		z
+			.array(wishedDate(wishableDates(today)), { error: 'required' })
+			.min(1, 'required')
+			.max(maxCount, 'too_many_dates')
+			.transform((dates) => [...new Set(dates)].sort()),
+	place: () =>
+		z
+			.object(
+				{
+					region: optional(choiceField(REGION_IDS)),
+					hospital: optional(z.object({ id: lineField(100) })),
+				},
+				{ error: 'required' },
+			)
+			.refine(({ region, hospital }) => region || hospital, 'place_required'),
+};
+
+export const FIELD_TYPES = Object.keys(ANSWER_SCHEMAS);
+
+const isBlank = (value) => value == null || (typeof value === 'string' ? value.trim() : value).length === 0;
+
+/** The answers to a service's form. Answers to fields that were not asked are dropped. */
+export const answersSchema = (fields, today) =>
+	z.record(z.string(), z.unknown()).transform((given, context) => {
+		const answers = {};
+		for (const field of fields) {
+			const value = Object.hasOwn(given, field.name) ? given[field.name] : undefined;
+			if (!isAsked(field, answers) || (field.optional && isBlank(value))) continue;
+			const { data, error } = ANSWER_SCHEMAS[field.type](field, today).safeParse(value);
+			if (!error) answers[field.name] = data;
+			else {
+				const [{ message, params }] = error.issues;
+				context.addIssue({ code: 'custom', path: [field.name], message, params });
+			}
+		}
+		return answers;
+	});
