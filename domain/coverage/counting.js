@@ -1,6 +1,7 @@
 import { isInForce } from './categories.js';
 import { policyKey, UNASSIGNED } from './policies.js';
 import { classify } from './riders/classify.js';
+import { plainName } from './riders/parts.js';
 
 /** A daily amount above this is the rider's face amount, of which the benefit is some unstated part. */
 export const MAX_DAILY_BENEFIT = 1_000_000;
@@ -93,6 +94,19 @@ export function totalsByCategory(lines) {
 	return totals;
 }
 
+/** One organ group alone covers certain cancers. Several in one policy are general cover, sold in parts. */
+function joinOrganGroups(lines) {
+	const groups = lines.filter(
+		(line) => line.limit === 'organGroup' && (line.live || line.reason === 'notStarted'),
+	);
+	const namesByPolicy = new Map(groups.map((line) => [line.policyKey, new Set()]));
+	for (const line of groups) namesByPolicy.get(line.policyKey).add(plainName(line.name));
+	for (const line of groups) {
+		if (namesByPolicy.get(line.policyKey).size === 1) continue;
+		Object.assign(line, { scope: 'illness', limit: null, reason: line.live ? 'alternative' : line.reason });
+	}
+}
+
 /** Every line of the portfolio, in its order, with whether it counts and why. */
 export function judgeLines(portfolio, distinct) {
 	const lines = [];
@@ -101,6 +115,7 @@ export function judgeLines(portfolio, distinct) {
 		const isTrusted = distinct.get(key).copies.has(policy);
 		for (const line of policy.coverages) lines.push(describeLine(line, policy, key, isTrusted, portfolio));
 	}
+	joinOrganGroups(lines);
 	const countedDeaths = new Set();
 	for (const line of payingLines(lines, 'illness')) {
 		line.counted = true;

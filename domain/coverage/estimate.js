@@ -9,7 +9,8 @@ export function paidDays(name, days) {
 	const text = plainName(name);
 	const number = (pattern) => Number(pattern.exec(text)?.[1]);
 	const first = number(/(\d+)일이상/) || number(/(\d+)일초과/) + 1 || number(/(\d+)일?[-~]\d{2,3}/) || 1;
-	const most = number(/(\d+)일한/) || number(/\d+일?[-~](\d{2,3})/) - first + 1 || Infinity;
+	const most =
+		number(/(\d+)일한/) || number(/\((\d{2,3})일\)/) || number(/\d+일?[-~](\d{2,3})/) - first + 1 || Infinity;
 	return Math.max(0, Math.min(days - first + 1, most));
 }
 

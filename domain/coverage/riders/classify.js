@@ -32,17 +32,29 @@ const LIMITS = [
 	'instalments',
 	'conditional',
 ];
+// 실손 also names fire and liability cover, so an unfamiliar name needs one of these beside it.
+const MEDICAL_WORDS = [
+	'medicalCosts',
+	'stay',
+	'outpatient',
+	'prescription',
+	'illness',
+	'benefitSchedule',
+	'treatment',
+];
 const TOPICS = ['cancer', 'brain', 'heart'];
 
 function categoryOf(tags) {
 	const has = (tag) => tags.has(tag);
 	if (has('outside')) return 'other';
-	if (has('indemnity')) return 'medical';
+	if (has('indemnity') && (MEDICAL_WORDS.some(has) || !has('unknown'))) return 'medical';
 	if (has('death')) return 'death';
 	if (has('disability')) return 'disability';
 	if (has('surgery') && !(has('stay') && has('daily'))) return 'surgery';
 	if (has('graded') && !has('stay') && !has('diagnosis') && !has('treatment')) return 'surgery';
-	if (has('stay') || (has('daily') && (has('carer') || has('room')))) return 'hospital';
+	if (has('stay')) return 'hospital';
+	if (has('outpatient') && !has('benefitSchedule')) return 'other';
+	if (has('daily') && !has('treatment')) return 'hospital';
 	if (has('cancer')) return 'cancer';
 	if (has('benefitSchedule') && !has('diagnosis') && (has('uninsuredItem') || !has('treatment'))) {
 		return has('uninsured') || has('illness') || has('accident') ? 'medical' : 'other';
@@ -55,23 +67,28 @@ function causeOf(tags) {
 	return tags.has('illness') || TOPICS.some((topic) => tags.has(topic)) ? 'illness' : 'any';
 }
 
-/** 통합암 is sold as one line per organ group, which together are general cancer cover. */
+/** 통합암 is sold as one line per organ group. Only together are they general cancer cover. */
 const isOrganGroup = (tags, category) => category === 'cancer' && tags.has('organGroups');
 
 function limitOf(tags, category) {
 	const byOrgan = isOrganGroup(tags, category);
 	const stated = LIMITS.find((limit) => tags.has(limit) && !(byOrgan && limit === 'specific'));
 	if (stated) return stated;
-	if (!byOrgan && (tags.has('organ') || tags.has('numberedList'))) return 'specific';
+	if (['organ', 'specific', 'shortList', 'longList'].some((tag) => tags.has(tag))) {
+		return byOrgan && tags.has('diagnosis') && !tags.has('unknown') ? 'organGroup' : 'specific';
+	}
 	if (category !== 'cancer' && tags.has('cancer')) return 'specific';
 	if (category === 'surgery' && (tags.has('numberedKind') || tags.has('number'))) return 'graded';
-	if (category === 'disability' && (tags.has('partRange') || tags.has('numberedKind'))) return 'severeOnly';
+	if (category === 'surgery' && tags.has('onceOnly')) return 'conditional';
+	if (category === 'disability' && (tags.has('number') || tags.has('partRange') || tags.has('numberedKind')))
+		return 'severeOnly';
 	return null;
 }
 
-/** A death benefit that also pays on severe disability still pays in full on death. */
-function withoutDisabilityHalf(tags) {
+/** A line that pays for a second thing as well is not limited by it. */
+function withoutExtras(tags) {
 	if (tags.has('death') && tags.has('disability')) tags.delete('severeOnly');
+	if (tags.has('stay') && (tags.has('indemnity') || tags.has('surgery'))) tags.delete('outpatient');
 	return tags;
 }
 
@@ -105,7 +122,7 @@ function readName(tags, benefit) {
 		cause,
 		topic,
 		limit: limitOf(tags, category),
-		benefit: isOrganGroup(tags, category) ? '통합암' : benefit,
+		benefit: isOrganGroup(tags, category) && tags.has('diagnosis') ? '통합암' : benefit,
 		unclear: tags.has('unknown') || !statesItsBenefit(tags, category, cause),
 	});
 }
@@ -146,8 +163,9 @@ export function classify({ name, code, correction }) {
 			benefit,
 		});
 	}
-	const tags = withoutDisabilityHalf(tagsOf(benefit));
+	const tags = withoutExtras(tagsOf(benefit));
 	const named = readName(tags, benefit);
 	const coded = readCode(code);
+	if (coded?.shared && named.category === 'other' && named.scope !== 'unclear') return named;
 	return coded ? narrowCode(coded, named, tags) : named;
 }

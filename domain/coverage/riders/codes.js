@@ -25,10 +25,11 @@ const CODES = {
 	A4302: { category: 'other', cause: 'accident' },
 	A9999: { category: 'other' },
 };
-const CANCER_TREATMENT = { category: 'cancer', cause: 'illness', limit: 'treatment' };
+// The A96 range is shared with treatments that have nothing to do with cancer, such as a plaster cast.
+const TREATMENT = { category: 'cancer', cause: 'illness', limit: 'treatment', topic: 'cancer', shared: true };
 
 /** Undefined for a code outside the standard table, which leaves the name to decide. */
 export function readCode(code) {
 	const key = code?.trim().toUpperCase() ?? '';
-	return /^A96\d\d$/.test(key) ? CANCER_TREATMENT : CODES[key];
+	return /^A96\d\d$/.test(key) ? TREATMENT : CODES[key];
 }

@@ -5,38 +5,46 @@ const LAST_ORDINARY_FIRST_DAY = 4;
 // The standard disability table starts at 3%.
 const LOWEST_DISABILITY_RATE = 3;
 
+// General cancer cover leaves out at most this many cancers, as in 4대유사암.
+const MOST_MINOR_CANCERS = 8;
+
 const firstDay = (day) => (day <= LAST_ORDINARY_FIRST_DAY ? 'plain' : 'longStay');
 const rates = (from, to) => (from <= LOWEST_DISABILITY_RATE && to === 100 ? 'plain' : 'partRange');
 
 /** Phrases around a number, tried in order. Each gives one tag from the numbers that it holds. */
 const NUMBER_PHRASES = [
-	[/\d+대/y, () => 'numberedList'],
+	[/(\d+)대/y, (count) => (count <= MOST_MINOR_CANCERS ? 'shortList' : 'longList')],
 	[/\d+(?:차|번째)/y, () => 'recurrent'],
 	[/\d+(?:[-~,]\d+)*인실/y, () => 'room'],
 	[/\d+종?(?:[-~]\d+)?(?:종|급)(?!합|신|여)/y, () => 'numberedKind'],
 	[/(\d+)%?[-~](\d+)%/y, rates],
-	[/(\d+)%이상/y, (from) => rates(from, 100)],
+	[/(\d+)%(?:이상|~|(?=\)))/y, (from) => rates(from, 100)],
 	[/\d+%(?:미만|이하)?/y, () => 'partRange'],
 	[/(\d+)일이상/y, firstDay],
 	[/(\d+)일초과/y, (day) => firstDay(day + 1)],
 	[/(\d+)일?[-~]\d{2,3}일/y, firstDay],
-	[/1일|\d+일(?:한도|면책|한)/y, () => 'plain'],
+	[/1일|\d+일(?:한도|면책|한)|(?<=\()\d{2,3}일(?=\))/y, () => 'plain'],
 	[
 		/(\d+)[-~](\d+)/y,
 		(from, to) => (to < 10 ? 'numberedKind' : to === 100 ? rates(from, to) : firstDay(from)),
 	],
-	[/\d+(?:년|세)(?:만기|갱신|납|주기)|\d+년(?:이내|미만)?(?=\d+%|감액)|1회|\d형|15세이상/y, () => 'plain'],
+	[
+		/\d+(?:년|세)(?:만기|갱신|납|주기)|\d+년(?:이내|미만)?(?=\d+%|감액)|(?<=갱신형?_?)\d+년|1회|\d형|15세이상/y,
+		() => 'plain',
+	],
 	// A product's edition (2404, 23.01) or its simplified underwriting (3.5.5, 325).
 	[/\d+(?:\.[\dn]+)+|\d{4}|3[\dn]\d/y, () => 'plain'],
 	[/\d+/y, () => 'number'],
 ];
 
-const escaped = (part) => part.replace(/[-.]/g, '\\$&');
+const escaped = (part) => part.replace(/[)]/g, '\\$&');
 const longestFirst = [...PARTS.keys()].sort((a, b) => b.length - a.length);
 const KNOWN_PART = new RegExp(longestFirst.map(escaped).join('|'), 'y');
-// Roman numerals and single letters mark a rider's edition.
+// Roman numerals, a single letter, or two letters after 특약 mark a rider's edition.
 const LATIN_WORD = /[a-z]+/y;
-const EDITION = /^(?:[ivx]+|[a-z])$/;
+const EDITION = /(?:[ivx]+|[a-z]|(?<=특약(?:\(무\))?_?)[a-z]{2})(?![a-z])/y;
+// A bracket that ends in 가입, 고지 or 심사 says who could buy the rider, not what it pays.
+const UNDERWRITING = /[([][가-힣\d.]{1,10}(?:가입|고지|심사)형?[ivx]*[)\]]/y;
 
 const TAGS = { open: ['open'], comma: ['comma'], plain: ['plain'], unknown: ['unknown'] };
 const OPENERS = '([{<【〔';
@@ -58,7 +66,7 @@ function matchAt(pattern, text, at) {
 /** @returns {[length: number, tags: string[]]} */
 function partAt(text, at) {
 	const letter = text[at];
-	if (OPENERS.includes(letter)) return [1, TAGS.open];
+	if (OPENERS.includes(letter)) return [matchAt(UNDERWRITING, text, at)?.[0].length ?? 1, TAGS.open];
 	if (letter === ',') return [1, TAGS.comma];
 	if (SEPARATORS.includes(letter)) return [1, TAGS.plain];
 	if (letter >= '0' && letter <= '9') {
@@ -70,7 +78,7 @@ function partAt(text, at) {
 	const known = matchAt(KNOWN_PART, text, at)?.[0];
 	const latin = matchAt(LATIN_WORD, text, at)?.[0];
 	if (latin && latin.length > (known?.length ?? 0)) {
-		return [latin.length, EDITION.test(latin) ? TAGS.plain : TAGS.unknown];
+		return [latin.length, matchAt(EDITION, text, at) ? TAGS.plain : TAGS.unknown];
 	}
 	return known ? [known.length, PARTS.get(known)] : [1, TAGS.unknown];
 }
@@ -86,7 +94,7 @@ function dropException(parts, spansCommas) {
 	while (parts.length > 0) {
 		const last = parts.at(-1);
 		const joins = last[0] === 'plain' || (spansCommas && last[0] === 'comma');
-		const describes = dropped && (last[0] === 'numberedList' || last[0] === 'specific');
+		const describes = dropped && (last[0] === 'shortList' || last[0] === 'specific');
 		if (isOrdinaryException(last)) dropped = true;
 		else if (!joins && !describes) break;
 		parts.pop();

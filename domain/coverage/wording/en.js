@@ -89,6 +89,7 @@ export default {
 		facility: 'Pays in certain hospitals only',
 		treatment: 'Pays for certain treatments only',
 		specific: 'Pays for certain diseases only',
+		organGroup: 'Pays for one group of cancers only',
 		graded: 'The amount depends on the operation’s grade',
 		severeOnly: 'Pays at certain degrees of severity only',
 		longStay: 'Pays for long stays only',

@@ -89,6 +89,7 @@ export default {
 		facility: '특정 병원에서만 보장',
 		treatment: '특정 치료만 보장',
 		specific: '특정 질병만 보장',
+		organGroup: '일부 부위의 암만 보장',
 		graded: '수술 종류에 따라 금액이 다름',
 		severeOnly: '정해진 중증도·장해율만 보장',
 		longStay: '장기 입원만 보장',

@@ -1,0 +1,221 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { shareOfTarget } from './categories.js';
+import { compareReports } from './compare.js';
+import { namedBenefits } from './counting.js';
+import { diagnose } from './diagnose.js';
+import { estimatePayout, paidDays } from './estimate.js';
+import { guidelineSchema, portfolioSchema } from './file-schemas.js';
+import { DEFAULT_GUIDELINE } from './guideline.js';
+import { describeFinding, describeStanding, describeTarget } from './wording.js';
+import en from './wording/en.js';
+import ko from './wording/ko.js';
+
+const example = portfolioSchema.parse(
+	JSON.parse(readFileSync(new URL('../../docs/examples/portfolio.json', import.meta.url))),
+);
+const report = diagnose(example);
+
+const policyOf = (coverages, more) => ({
+	insurer: 'A',
+	policyNumber: '1',
+	status: 'active',
+	coverages,
+	...more,
+});
+const run = (policies, person) =>
+	diagnose({ asOf: '2027-01-06', person: { id: 'self', birthDate: '1988-07-01', ...person }, policies });
+const rowOf = ({ perCategory }, category) => perCategory.find((row) => row.category === category);
+const reasonsOf = ({ lines }) => lines.map((line) => line.reason);
+
+test('the worked example gives its totals, premiums and next drop', () => {
+	assert.deepEqual(report.perCategory, [
+		{ category: 'death', held: 150_000_000, recommended: 300_000_000, gap: 150_000_000 },
+		{ category: 'cancer', held: 30_000_000, recommended: 60_000_000, gap: 30_000_000 },
+		{ category: 'hospital', held: 40_000, recommended: 30_000, gap: 0 },
+		{ category: 'surgery', held: 300_000, recommended: 500_000, gap: 200_000 },
+		{ category: 'disability', held: 0, recommended: 50_000_000, gap: 50_000_000 },
+		{ category: 'medical', held: 50_000_000, recommended: 50_000_000, gap: 0 },
+	]);
+	assert.deepEqual(report.premiums, { monthly: 370_000, percentOfIncome: 7.4, tooHigh: false });
+	assert.deepEqual(report.categories.death.nextDrop, { date: '2048-07-01', age: 60, from: 150e6, to: 100e6 });
+	assert.equal(report.categories.disability.accident, 100_000_000);
+	assert.deepEqual(
+		namedBenefits(report.lines).map((line) => line.topic),
+		['brain'],
+	);
+	assert.deepEqual(
+		report.findings.map((finding) => finding.id),
+		[
+			...['gap:disability', 'gap:death', 'gap:cancer', 'gap:surgery'],
+			...['duplicateIndemnity:medical', 'lapsed', 'renewable', 'endsLater:death'],
+		],
+	);
+});
+
+test('a line counts from its first day through its last, by its own status before its policy’s', () => {
+	const lines = [
+		{ startDate: '2027-01-06' },
+		{ endDate: '2027-01-06' },
+		{ startDate: '2027-01-07' },
+		{ endDate: '2027-01-05' },
+		{ status: 'lapsed' },
+	].map((terms, index) => ({ name: `질병사망${'I'.repeat(index)}`, amount: 1, ...terms }));
+	assert.deepEqual(reasonsOf(run([policyOf(lines)])), [
+		'counted',
+		'counted',
+		'notStarted',
+		'expired',
+		'lapsed',
+	]);
+	const outliving = policyOf([{ name: '질병사망', amount: 1, status: 'paidUp' }], { status: 'terminated' });
+	assert.deepEqual(reasonsOf(run([outliving])), ['counted']);
+});
+
+test('organ groups count once at the highest, and one alone is not general cover', () => {
+	const groups = [
+		{ name: '통합암진단비(위암 및 식도암)', amount: 20e6 },
+		{ name: '통합암진단비(폐암)', amount: 30e6 },
+	];
+	assert.equal(rowOf(run([policyOf(groups)]), 'cancer').held, 30e6);
+	assert.deepEqual(reasonsOf(run([policyOf(groups.slice(1))])), ['organGroup']);
+});
+
+test('our own books win over the aggregator’s copy of the same contract', () => {
+	const ours = policyOf([{ name: '일반사망', amount: 5 }], {
+		source: 'own',
+		policyNumber: 'L-1',
+		monthlyPremium: 9,
+	});
+	const copy = policyOf([{ name: '사망보험금', amount: 7 }], {
+		insurer: 'a',
+		policyNumber: 'l1',
+		monthlyPremium: 9,
+	});
+	const result = run([copy, ours]);
+	assert.deepEqual(reasonsOf(result), ['duplicatePolicy', 'counted']);
+	assert.equal(result.premiums.monthly, 9);
+});
+
+test('a face amount or another currency is unclassified until the customer corrects it', () => {
+	const lines = [
+		{ name: '입원특약', amount: 1_000_001 },
+		{ name: '일반사망', amount: 100_000, currency: 'USD' },
+	];
+	const before = run([policyOf(lines)]);
+	assert.deepEqual(
+		before.lines.map(({ category, reason }) => [category, reason]),
+		[
+			['other', 'faceAmount'],
+			['other', 'foreignCurrency'],
+		],
+	);
+	assert.deepEqual(before.findings.at(-1).params, { count: 2 });
+	const correction = { category: 'hospital', scope: 'any', amount: 10_000 };
+	const after = run([policyOf([{ ...lines[0], correction }])]);
+	assert.equal(rowOf(after, 'hospital').held, 10_000);
+	assert.equal(after.lines[0].byCustomer, true);
+});
+
+test('targets follow age, income, dependants and debt', () => {
+	const targets = (person) =>
+		['death', 'cancer'].map((category) => rowOf(run([], person), category).recommended);
+	assert.deepEqual(targets({}), [20e6, 40e6]);
+	assert.deepEqual(targets({ birthDate: '2008-01-07', annualIncome: 90e6, debt: 5 }), [0, 30e6]);
+	assert.deepEqual(targets({ birthDate: '2008-01-06', annualIncome: 0, dependants: 2, debt: 5 }), [
+		20e6 + 5,
+		30e6,
+	]);
+	assert.deepEqual(targets({ annualIncome: 200e6, dependants: 7 }), [1000e6, 100e6]);
+	assert.deepEqual(targets({ birthDate: '1962-01-06', annualIncome: 50e6, dependants: 3 }), [100e6, 50e6]);
+	assert.deepEqual(run([], { debt: 0 }).person.assumed, ['annualIncome', 'dependants']);
+	assert.equal(
+		describeTarget(report.categories.death.target, 'en'),
+		'₩300M = 4 years × ₩60M income + ₩60M debt',
+	);
+});
+
+test('premiums are flagged only above a tenth of income', () => {
+	const flagged = (monthlyPremium, annualIncome) =>
+		run([policyOf([], { monthlyPremium })], { annualIncome }).premiums.tooHigh;
+	assert.deepEqual([flagged(100_000, 12e6), flagged(100_001, 12e6), flagged(1, 0)], [false, true, true]);
+});
+
+test('field case 3: no cover and a target of 0 still give six rows of numbers', () => {
+	const { perCategory } = run([], { birthDate: '2020-01-01' });
+	assert.deepEqual(perCategory.map(shareOfTarget), [1, 0, 0, 0, 0, 0]);
+	assert.deepEqual(
+		perCategory.map((row) => describeStanding(row, 'en')),
+		['Enough', 'None', 'None', 'None', 'None', 'None'],
+	);
+});
+
+test('an estimate pays each policy’s general lines and lists narrow ones apart', () => {
+	const names = (lines) => lines.map((line) => line.name);
+	const cancer = estimatePayout(report.lines, { event: 'cancer', days: 10, operation: true });
+	assert.equal(cancer.total, 30e6 + 10 * 40_000 + 300_000);
+	assert.equal(cancer.indemnity.amount, 50e6);
+	assert.deepEqual(names(cancer.mightApply), ['유사암진단비']);
+	assert.equal(estimatePayout(report.lines, { event: 'accident', days: 3, operation: true }).total, 60_000);
+	assert.equal(estimatePayout(report.lines, { event: 'death' }).total, 150e6);
+	assert.deepEqual(
+		names(estimatePayout(report.lines, { event: 'death', byAccident: true }).payments.map((p) => p.line)),
+		['일반사망', '재해사망특약'],
+	);
+});
+
+test('a stay is paid from the rider’s first day up to its limit', () => {
+	assert.deepEqual(
+		[
+			paidDays('입원(4일이상)', 10),
+			paidDays('입원(3일초과)', 2),
+			paidDays('입원(1일이상180일한도)', 200),
+			paidDays('입원(4일-120일)', 200),
+			paidDays('입원', 7),
+		],
+		[7, 0, 180, 117, 7],
+	);
+});
+
+test('two reports differ by category, line, policy and input', () => {
+	assert.equal(compareReports(report, report).unchanged, true);
+	const later = structuredClone(example);
+	later.policies[3].status = 'active';
+	later.person.debt = 0;
+	const changes = compareReports(report, diagnose(later));
+	assert.deepEqual(
+		changes.categories.map(({ category }) => category),
+		['death', 'cancer'],
+	);
+	assert.deepEqual(
+		changes.lines.map(({ line, from, to }) => [line.name, from, to]),
+		[['일반암진단비', 0, 50e6]],
+	);
+	assert.deepEqual(
+		changes.policies.map(({ from, to }) => [from, to]),
+		[['lapsed', 'active']],
+	);
+	assert.deepEqual(
+		changes.inputs.map(({ field }) => field),
+		['debt', 'monthlyPremium'],
+	);
+});
+
+test('both languages have every phrase, and no finding reads as a hole', () => {
+	const keys = (words) =>
+		Object.entries(words).flatMap(([key, value]) => [
+			key,
+			...(typeof value === 'object' ? Object.keys(value) : []),
+		]);
+	assert.deepEqual(keys(ko), keys(en));
+	for (const language of ['en', 'ko']) {
+		for (const finding of report.findings) {
+			assert.doesNotMatch(Object.values(describeFinding(finding, language)).join(), /undefined|NaN|null/);
+		}
+	}
+});
+
+test('the default guideline is a valid guideline file', () => {
+	assert.deepEqual(guidelineSchema.parse(DEFAULT_GUIDELINE), DEFAULT_GUIDELINE);
+});

@@ -1,0 +1,134 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import fc from 'fast-check';
+import { classify } from './classify.js';
+
+const isGeneral = ({ category, scope }) => category !== 'other' && ['any', 'illness'].includes(scope);
+
+const GENERAL = {
+	death: [
+		'사망보험금',
+		'(무)정기특약Ⅱ',
+		'질병사망(경증간편가입)[보통약관]',
+		'질병사망및80%이상후유장해',
+		'재해이외사망',
+	],
+	cancer: [
+		'암진단급여금',
+		'일반암진단Ⅲ(특정소액암 및 대장점막내암 제외)',
+		'암(5대유사암제외)진단특약TC(무배당, 해약환급금 미지급형)',
+		'[갱신형]암진단비(기타피부암,갑상선암 제외)(1년50%)',
+		'통합암진단비(전이포함)',
+	],
+	hospital: [
+		'첫날부터입원특약(120일)',
+		'질병입원비(4일-120일)',
+		'질병일당',
+		'질병 및 재해 입원급여금(3일초과)',
+	],
+	surgery: ['질병수술(간편가입Ⅲ)담보', '질병입원수술비(당일입원제외)', '상해·질병수술비(동일질병당 1회지급)'],
+	disability: ['질병후유장해(3~100%)', '질병3%이상후유장해', '질병장해보장특약(갱신형_10년)'],
+	medical: ['질병입원형 실손의료비', '질병급여 실손의료비', '상해+질병 입통원의료비', '종합입원형'],
+};
+
+for (const [category, names] of Object.entries(GENERAL)) {
+	test(`reads general ${category} cover through editions, underwriting and ordinary exceptions`, () => {
+		for (const name of names) {
+			const reading = classify({ name });
+			assert.deepEqual([name, reading.category, isGeneral(reading)], [name, category, true]);
+		}
+	});
+}
+
+test('names what limits a line', () => {
+	const cases = [
+		['휴일교통상해사망', 'death', 'traffic'],
+		['암사망', 'death', 'specific'],
+		['소액암진단비(유방암)', 'cancer', 'minorCancer'],
+		['유사암(갑상선암제외)진단비', 'cancer', 'minorCancer'],
+		['두번째암진단특약', 'cancer', 'recurrent'],
+		['암진단비(10대특정암제외)', 'cancer', 'specific'],
+		['통합암진단비(폐암)', 'cancer', 'organGroup'],
+		['암진단생활자금', 'cancer', 'instalments'],
+		['질병중환자실입원일당', 'hospital', 'intensiveCare'],
+		['간호·간병통합서비스 질병입원일당', 'hospital', 'carer'],
+		['질병입원일당(181일이상)', 'hospital', 'longStay'],
+		['질병입원일당(요양병원)', 'hospital', 'facility'],
+		['질병수술비(1-7종)(3종)', 'surgery', 'graded'],
+		['질병수술비(백내장제외)', 'surgery', 'specific'],
+		['64대질병수술비', 'surgery', 'specific'],
+		['골절수술비(치아파절제외)', 'surgery', 'specific'],
+		['질병통원수술비(당일입원포함)', 'surgery', 'outpatient'],
+		['질병후유장해(80%미만)', 'disability', 'severeOnly'],
+		['질병후유장해(20-100%)', 'disability', 'severeOnly'],
+		['질병고도장해특약', 'disability', 'severeOnly'],
+		['질병처방조제비', 'medical', 'prescription'],
+		['비급여 도수치료', 'medical', 'treatment'],
+		['해외 질병입원의료비', 'medical', 'conditional'],
+	];
+	for (const [name, category, limit] of cases) {
+		const reading = classify({ name });
+		assert.deepEqual(
+			[name, reading.category, reading.scope, reading.limit],
+			[name, category, 'narrow', limit],
+		);
+	}
+});
+
+test('a benefit word inside another kind of rider gives no category', () => {
+	for (const name of [
+		'교통사고처리지원금(사망)',
+		'보험료납입면제(암진단)',
+		'급배수누출손해(실손)',
+		'무사망보장형',
+	]) {
+		assert.equal(classify({ name }).category, 'other', name);
+	}
+});
+
+test('a name that does not say how widely it pays keeps its category and is not general', () => {
+	for (const [name, category] of [
+		['모야모야병수술비', 'surgery'],
+		['수술특약', 'surgery'],
+		['후유장해', 'disability'],
+		['암보장특약', 'cancer'],
+	]) {
+		const reading = classify({ name });
+		assert.deepEqual([reading.category, reading.scope], [category, 'unclear'], name);
+	}
+});
+
+test('a code gives category and cause, and the name only narrows them', () => {
+	const read = (name, code) => {
+		const { category, scope } = classify({ name, code });
+		return `${category} ${scope}`;
+	};
+	assert.equal(read('주계약', 'A1100'), 'death illness');
+	assert.equal(read('일반사망', 'a1300'), 'death accident');
+	assert.equal(read('수술특약', 'A5100'), 'surgery illness');
+	assert.equal(read('암진단비', 'A4210'), 'cancer narrow');
+	assert.equal(read('갑상선암진단비', 'A4200'), 'cancer narrow');
+	assert.equal(read('모야모야병수술비', 'A5100'), 'surgery unclear');
+	assert.equal(read('질병입원일당', 'A1100'), 'death unclear');
+	assert.equal(read('깁스치료비', 'A9601'), 'other accident');
+	assert.equal(read('질병사망', 'Z1'), 'death illness');
+});
+
+const generalName = fc.constantFrom(...Object.values(GENERAL).flat());
+
+test('an unknown qualifier is never general cover, wherever it stands', () => {
+	const unknown = fc.string({ unit: fc.constantFrom(...'쿄퓨뷰뇽햐쬬'), minLength: 1, maxLength: 4 });
+	fc.assert(
+		fc.property(generalName, unknown, fc.boolean(), (name, word, first) => {
+			assert.equal(isGeneral(classify({ name: first ? word + name : `${name}(${word})` })), false);
+		}),
+		{ seed: 1 },
+	);
+});
+
+test('spaces, full-width forms and decomposed Hangul change nothing', () => {
+	const widen = (text) => text.replace(/[!-~]/g, (mark) => String.fromCharCode(mark.charCodeAt(0) + 0xfee0));
+	for (const name of Object.values(GENERAL).flat()) {
+		assert.deepEqual(classify({ name: widen([...name].join(' ')).normalize('NFD') }), classify({ name }));
+	}
+});
