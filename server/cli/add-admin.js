@@ -1,0 +1,21 @@
+import { parseInput } from '../core/validation.js';
+import { createVault } from '../core/vault.js';
+import { claimDatabase } from '../db/installation.js';
+import { migrate, openDatabase } from '../db/open.js';
+import { readSettings, storageSettings } from '../settings.js';
+import { addStaff } from '../staff/access.js';
+import { newStaffSchema } from '../staff/index.js';
+
+export async function addAdmin(name) {
+	const member = parseInput(newStaffSchema, { name, roles: ['admin'] });
+	const settings = readSettings(storageSettings, process.env);
+	const vault = createVault(settings.SECRET_KEY);
+	const { db, pool } = await openDatabase(settings, { log: console });
+	try {
+		await claimDatabase(db, 'live', vault);
+		await migrate(db);
+		console.log((await addStaff({ vault, now: () => new Date() }, db, member)).token);
+	} finally {
+		await pool.end();
+	}
+}

@@ -1,0 +1,59 @@
+#!/usr/bin/env node
+import { Command, InvalidArgumentError, Option } from 'commander';
+import { Refusal, UsageError } from '../core/errors.js';
+import { VERSION } from '../package-info.js';
+import { addDiagnose } from './diagnose.js';
+import { addStaffCommands } from './staff/index.js';
+
+function port(text) {
+	if (!/^\d+$/.test(text) || Number(text) > 65535)
+		throw new InvalidArgumentError('Give a number from 0 to 65535.');
+	return Number(text);
+}
+
+// Loaded on demand, so that a short command does not wait for the whole server to load.
+const run =
+	(file, name) =>
+	async (...args) =>
+		(await import(file))[name](...args);
+
+const program = new Command('insurance-claims').version(VERSION).showHelpAfterError('Add --help for usage.');
+
+program
+	.command('demo')
+	.description('run with fictional customers and sandbox gateways')
+	.option('--port <number>', 'port to listen on', port, 4000)
+	.option('--host <address>', 'address to listen on', '127.0.0.1')
+	.option('--data <folder>', 'where to keep the data', '.demo-data')
+	.addOption(new Option('--memory', 'keep nothing').conflicts('data'))
+	.action(run('./run.js', 'demo'));
+
+program
+	.command('serve')
+	.description('run for real, with settings from the environment')
+	.action(run('./run.js', 'serve'));
+
+program
+	.command('sandbox')
+	.description('run the sandbox gateways alone, and print the settings that point to them')
+	.option('--port <number>', 'first of four ports; 0 takes free ones', port, 4100)
+	.option('--host <address>', 'address to listen on', '127.0.0.1')
+	.option('--data <folder>', 'where to keep its books; without it they are lost at exit')
+	.action(run('./run.js', 'sandbox'));
+
+program
+	.command('add-admin <name>')
+	.description("add the first member of staff straight to serve's database, and print their token")
+	.action(run('./add-admin.js', 'addAdmin'));
+
+addDiagnose(program);
+addStaffCommands(program);
+
+try {
+	await program.parseAsync();
+} catch (error) {
+	const namesAFile = error.syscall && error.path;
+	if (!(error instanceof UsageError || error instanceof Refusal || namesAFile)) throw error;
+	console.error(`error: ${error.message}`);
+	process.exitCode = 1;
+}

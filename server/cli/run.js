@@ -1,0 +1,55 @@
+import { existsSync } from 'node:fs';
+import { mkdir } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import { WEB_FOLDER } from '../package-info.js';
+import { readSettings, serverSettings } from '../settings.js';
+import { startServer } from '../start.js';
+
+const SHUTDOWN_MS = 25_000;
+
+/** Finishes the requests and jobs in hand before it exits. */
+function closeOnSignal(running) {
+	let closing;
+	for (const signal of ['SIGINT', 'SIGTERM']) {
+		process.on(signal, () => {
+			setTimeout(() => process.exit(1), SHUTDOWN_MS).unref();
+			closing ??= running.close().then(() => process.exit(0));
+		});
+	}
+}
+
+export async function demo({ port, host, data, memory }) {
+	const { startDemo } = await import('../sandbox/demo.js');
+	const { SAMPLE_PASSWORD } = await import('../sandbox/samples/people.js');
+	const { sampleStaffToken } = await import('../sandbox/samples/staff.js');
+	const environment = { ...process.env, PORT: port, HOST: host, DATA_DIR: resolve(data) };
+	const server = await startDemo(environment, { memory: memory && {} });
+	closeOnSignal(server);
+	const hasWebApp = existsSync(join(WEB_FOLDER, 'index.html'));
+	console.log(`
+Insurance Claims is running at ${server.url}
+${hasWebApp ? '' : 'Only the API is served: "npm run build" makes the web app.\n'}
+Sign in as a fictional customer, with the password ${SAMPLE_PASSWORD}:
+  demo     a family with policies at four insurers
+  senior   68, with large text
+  new      not yet verified, with no contracts
+
+To act as staff, run this in another terminal:
+  export INSURANCE_CLAIMS_URL=${server.url} STAFF_TOKEN=${sampleStaffToken(server.ctx.vault, 'all')}
+  npx insurance-claims staff --help
+
+${memory ? 'Nothing is kept after exit.' : `Data is kept in ${environment.DATA_DIR}.`} Ctrl+C stops the server.`);
+}
+
+export async function serve() {
+	closeOnSignal(await startServer(readSettings(serverSettings, process.env)));
+}
+
+export async function sandbox({ port, host, data }) {
+	const { startSandbox } = await import('../sandbox/index.js');
+	if (data) await mkdir(data, { recursive: true });
+	const running = await startSandbox({ port, host, folder: data });
+	closeOnSignal(running);
+	const lines = Object.entries(running.settings).map(([name, value]) => `${name}='${value}'`);
+	console.log(`${lines.join('\n')}\n# The sandbox is running. Give serve the settings above.`);
+}

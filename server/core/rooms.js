@@ -1,0 +1,3 @@
+export const customerRoom = (userId) => `user:${userId}`;
+export const sessionRoom = (sessionId) => `session:${sessionId}`;
+export const staffRoom = (staffId) => `staff:${staffId}`;

@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import { UsageError } from '../core/errors.js';
+
+const MISMATCH = {
+	demo: 'This database holds data that the demo did not make. Give the demo an empty one.',
+	live: 'The demo made this database, and its sample sign-ins are public. Give serve another one.',
+};
+
+/**
+ * Marks an empty database as the demo's or as live, before anything else is written to it, and refuses
+ * one of the other kind or one whose data another SECRET_KEY encrypted.
+ */
+export function claimDatabase(db, kind, vault) {
+	const keyCheck = vault.digest('installation');
+	return db.transaction().execute(async (tx) => {
+		await sql`select pg_advisory_xact_lock(hashtext('installation'))`.execute(tx);
+		const { rows: tables } = await sql`
+			select tablename from pg_tables where schemaname not in ('pg_catalog', 'information_schema')
+		`.execute(tx);
+		if (!tables.some((table) => table.tablename === 'installation')) {
+			if (kind === 'demo' && tables.length > 0) throw new UsageError(MISMATCH.demo);
+			await sql`create table installation (kind text not null, key_check text not null, seeded_at timestamptz)`.execute(
+				tx,
+			);
+			await tx.insertInto('installation').values({ kind, keyCheck }).execute();
+		}
+		const found = await tx.selectFrom('installation').selectAll().executeTakeFirstOrThrow();
+		if (found.kind !== kind) throw new UsageError(MISMATCH[kind]);
+		if (found.keyCheck !== keyCheck) {
+			const key = kind === 'demo' ? 'secret.key in the data folder' : 'SECRET_KEY';
+			throw new UsageError(`This database was made with another ${key}, and cannot be read with this one.`);
+		}
+	});
+}

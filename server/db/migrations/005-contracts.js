@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+
+export const up = (db) =>
+	sql`
+		create table bank_accounts (
+			id uuid primary key default gen_random_uuid(),
+			user_id uuid not null references users,
+			bank text not null,
+			number_encrypted bytea not null,
+			number_masked text not null,
+			holder text not null,
+			verified boolean not null,
+			created_at timestamptz not null
+		);
+		create index on bank_accounts (user_id, created_at, id);
+
+		create table contracts (
+			id uuid primary key default gen_random_uuid(),
+			-- Null until the holder, known by the identity provider's identifier, links it.
+			user_id uuid references users,
+			holder_identity_id text not null,
+			policy_number text not null unique,
+			product_name text not null,
+			status text not null
+				check (status in ('active', 'lapsed', 'paidUp', 'terminated', 'pendingConfirmation')),
+			start_date date not null,
+			end_date date,
+			premium bigint not null check (premium >= 0),
+			cycle text not null check (cycle in ('monthly', 'quarterly', 'yearly', 'single')),
+			debit_bank text,
+			debit_account_masked text,
+			debit_day integer,
+			beneficiary text,
+			loan_available bigint not null default 0 check (loan_available >= 0),
+			loan_balance bigint not null default 0 check (loan_balance >= 0),
+			loan_rate_bp integer not null default 0,
+			created_at timestamptz not null
+		);
+		create index on contracts (user_id, created_at, id);
+		create index on contracts (holder_identity_id) where user_id is null;
+
+		create table contract_insureds (
+			contract_id uuid not null references contracts,
+			person_id uuid not null references persons,
+			primary key (contract_id, person_id)
+		);
+		create index on contract_insureds (person_id);
+
+		-- Category, basis and scope are read from the name and code, so that better rules reach stored lines.
+		create table contract_coverages (
+			id uuid primary key default gen_random_uuid(),
+			contract_id uuid not null references contracts,
+			person_id uuid not null references persons,
+			position integer not null,
+			name text not null,
+			code text,
+			amount bigint not null check (amount >= 0),
+			status text,
+			start_date date,
+			end_date date,
+			renewable boolean not null default false
+		);
+		create index on contract_coverages (contract_id, position);
+
+		create table instalments (
+			id uuid primary key default gen_random_uuid(),
+			contract_id uuid not null references contracts,
+			month text not null,
+			due_date date not null,
+			amount bigint not null check (amount >= 0),
+			state text not null check (state in ('unpaid', 'pending', 'paid')),
+			paid_at timestamptz,
+			unique (contract_id, month)
+		);
+	`.execute(db);

@@ -1,0 +1,77 @@
+import { seoulDate } from '../domain/dates.js';
+import { createApp, mountRoutes } from './api.js';
+import { areas } from './areas.js';
+import { UsageError } from './core/errors.js';
+import { startJobs } from './core/jobs.js';
+import { startSockets } from './core/sockets.js';
+import { createVault } from './core/vault.js';
+import { claimDatabase } from './db/installation.js';
+import { migrate, openDatabase } from './db/open.js';
+import { transact } from './db/transactions.js';
+import { gateways } from './gateways/index.js';
+
+async function listen(app, { HOST: host, PORT: port }) {
+	try {
+		await app.listen({ host, port });
+	} catch (error) {
+		if (error.syscall !== 'listen' && error.syscall !== 'getaddrinfo') throw error;
+		const cause = error.code === 'EADDRINUSE' ? 'another program is using it' : error.code;
+		throw new UsageError(`Cannot listen on ${host}, port ${port}: ${cause}.`);
+	}
+	return `http://${host.includes(':') ? `[${host}]` : host}:${app.server.address().port}`;
+}
+
+/**
+ * Starts the API, sockets and jobs of one process.
+ * @param options.kind 'live' or 'demo': the kind of database that it accepts.
+ * @param options.seed Runs before the first request.
+ * @param options.extend `(app, ctx)`, for routes of the caller's own.
+ */
+export async function startServer(settings, options = {}) {
+	const { kind = 'live', now = () => new Date(), schedule = true, memory, logStream, seed, extend } = options;
+	const app = createApp(settings, logStream);
+	const { db, pool } = await openDatabase(settings, { memory, log: app.log });
+	const ctx = {
+		settings,
+		areas,
+		db,
+		pool,
+		log: app.log,
+		now,
+		today: () => seoulDate(now()),
+		transact: (work) => transact(db, work),
+		vault: createVault(settings.SECRET_KEY),
+		gateways: Object.fromEntries(
+			Object.entries(gateways).map(([name, { connect }]) => [name, connect(settings)]),
+		),
+		emit: (room, event, payload) => ctx.io.to(room).emit(event, payload),
+	};
+
+	let jobs;
+	async function close() {
+		// Closing the transports, rather than disconnecting, tells clients to reconnect elsewhere.
+		ctx.io?.engine.close();
+		await app.close();
+		await jobs?.stop();
+		await ctx.io?.of('/').adapter.close();
+		await pool.end();
+	}
+
+	try {
+		await claimDatabase(db, kind, ctx.vault);
+		await migrate(db);
+		ctx.io = startSockets(ctx, app.server, settings.DATABASE_URL && pool);
+		ctx.jobs = Object.assign({}, ...Object.values(areas).map((area) => area.jobs));
+		jobs = await startJobs(ctx, pool, ctx.jobs, { schedule });
+		ctx.enqueue = jobs.enqueue;
+		for (const area of Object.values(areas)) await area.prepare?.(ctx);
+		await seed?.(ctx);
+		await mountRoutes(app, ctx);
+		await extend?.(app, ctx);
+		await jobs.startWorkers();
+		return { url: await listen(app, settings), app, ctx, close };
+	} catch (error) {
+		await close();
+		throw error;
+	}
+}

@@ -1,0 +1,65 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createVault, randomToken } from '../core/vault.js';
+import { openDatabase } from '../db/open.js';
+import { startSandbox } from '../sandbox/index.js';
+import { seedSamples } from '../sandbox/samples/index.js';
+import { SAMPLE_INSURER } from '../sandbox/samples/people.js';
+import { readSettings, serverSettings } from '../settings.js';
+import { startServer } from '../start.js';
+import { createAccess } from './access.js';
+import { createClient } from './client.js';
+import { createTestDatabase } from './postgres.js';
+import { spawnServe } from './processes.js';
+
+/** The settings of a live installation that holds the samples. Without `databaseUrl` it is embedded. */
+export async function prepareInstallation({ databaseUrl = '', gatewaySettings, settings }) {
+	const environment = {
+		...gatewaySettings,
+		DATABASE_URL: databaseUrl,
+		DATA_DIR: await mkdtemp(join(tmpdir(), 'insurance-claims-')),
+		SECRET_KEY: randomToken(),
+		INSURER_NAME: SAMPLE_INSURER,
+		REQUESTS_PER_MINUTE: '1000000000',
+		...settings,
+	};
+	const quiet = readSettings(serverSettings, { ...environment, PORT: 0, LOG_LEVEL: 'silent' });
+	await (await startServer(quiet, { seed: seedSamples, schedule: false })).close();
+	return environment;
+}
+
+/**
+ * Real `serve` processes on one new PostgreSQL database with the samples, on the real clock, sharing a sandbox.
+ * `signIn`, `addCustomer` and `staff` give clients of the first; `each(client)` gives one per process.
+ */
+export async function startCluster({ size = 2, settings } = {}) {
+	const database = await createTestDatabase();
+	const sandbox = await startSandbox();
+	const environment = await prepareInstallation({
+		databaseUrl: database.url,
+		gatewaySettings: sandbox.settings,
+		settings,
+	});
+	const servers = await Promise.all(Array.from({ length: size }, () => spawnServe(environment)));
+	const { db, pool } = await openDatabase({ ...environment, DATABASE_POOL_SIZE: 4 }, { log: { warn() {} } });
+	const ctx = { db, pool, vault: createVault(environment.SECRET_KEY), now: () => new Date() };
+
+	return {
+		...createAccess(ctx, servers[0].url),
+		ctx,
+		db,
+		sandbox,
+		servers,
+		environment,
+		urls: servers.map((server) => server.url),
+		each: (client, base = '/api') =>
+			servers.map((server) => createClient(`${server.url}${base}`, client.token)),
+		async close() {
+			await Promise.all(servers.map((server) => server.stop('SIGKILL')));
+			await Promise.all([pool.end(), sandbox.close()]);
+			await database.drop();
+			await rm(environment.DATA_DIR, { recursive: true, force: true });
+		},
+	};
+}

@@ -1,0 +1,44 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { CLI } from './helpers.js';
+
+export async function freePort() {
+	const probe = createServer().listen(0, '127.0.0.1');
+	await once(probe, 'listening');
+	const { port } = probe.address();
+	await new Promise((resolve) => probe.close(resolve));
+	return port;
+}
+
+/** Starts a long-running command, and resolves once its output matches `ready`. */
+export async function spawnCli(args, { env, ready }) {
+	const child = spawn(process.execPath, [CLI, ...args], { env: { PATH: process.env.PATH, ...env } });
+	const exited = once(child, 'exit');
+	let output = '';
+	await new Promise((resolve, reject) => {
+		for (const stream of [child.stdout, child.stderr]) {
+			stream.setEncoding('utf8').on('data', (text) => {
+				output = (output + text).slice(-20_000);
+				if (ready.test(output)) resolve();
+			});
+		}
+		exited.then(() => reject(new Error(`insurance-claims ${args[0]} ended early:\n${output}`)));
+	});
+	return {
+		pid: child.pid,
+		output: () => output,
+		isRunning: () => child.exitCode === null && child.signalCode === null,
+		/** Resolves to the exit code. */
+		async stop(signal = 'SIGTERM') {
+			child.kill(signal);
+			return (await exited)[0];
+		},
+	};
+}
+
+export async function spawnServe(env) {
+	const port = env.PORT ?? (await freePort());
+	const running = await spawnCli(['serve'], { env: { ...env, PORT: port }, ready: /Server listening/ });
+	return { ...running, url: `http://127.0.0.1:${port}` };
+}
