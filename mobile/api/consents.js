@@ -1,0 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
+import { getJson } from './client';
+import { useAction } from './useAction';
+
+export const consentsKey = ['consents'];
+
+// Giving or withdrawing a consent changes what these areas may show.
+const refreshes = ['consents', 'coverage', 'consultation', 'health', 'account', 'preferences'];
+
+/** `data` is the consent in force for this purpose, or null. */
+export const useConsent = (purpose) =>
+	useQuery({
+		queryKey: consentsKey,
+		queryFn: ({ signal }) => getJson('/consents', { signal }),
+		select: ({ items }) =>
+			items.find((consent) => consent.purpose === purpose && !consent.withdrawnAt) ?? null,
+		meta: { persist: true },
+	});
+
+export const useGiveConsent = (purpose) =>
+	useAction({ request: () => ({ url: '/consents', data: { purpose } }), refreshes });
+
+export const useWithdrawConsent = (purpose) =>
+	useAction({ request: () => ({ method: 'delete', url: `/consents/${purpose}` }), refreshes });

@@ -1,0 +1,71 @@
+import { DAY_MS } from '@insurance-claims/domain/dates';
+import { QueryClient, dehydrate, hydrate } from '@tanstack/react-query';
+
+const CACHE_NAME = 'queries';
+const SAVE_DELAY_MS = 250;
+const KEPT_FOR_MS = 30 * DAY_MS;
+// Android reads at most 2 MB from one AsyncStorage value, and Hangul takes four stored bytes a character.
+const MAX_CHARACTERS = 450_000;
+
+export const queryClient = new QueryClient({
+	defaultOptions: {
+		// 'always': without a connection a call fails and says so. It never waits to be sent unasked.
+		queries: {
+			networkMode: 'always',
+			refetchOnReconnect: true,
+			staleTime: 30_000,
+			gcTime: Infinity,
+			retry: (failures, error) => failures === 0 && error.status >= 500,
+		},
+		mutations: { networkMode: 'always', gcTime: 0 },
+	},
+});
+
+/** Refetches what is shown of these areas, and Home, which shows something of each. */
+export function refreshAreas(areas) {
+	const words = new Set([...areas, 'home']);
+	return queryClient.invalidateQueries({ predicate: ({ queryKey }) => words.has(queryKey[0]) });
+}
+
+// A reply whose refetch failed is still the last good one, which is what offline screens need.
+const isKept = ({ meta, state }) =>
+	meta?.persist === true && state.data !== undefined && Date.now() - state.dataUpdatedAt < KEPT_FOR_MS;
+
+/** The newest replies that fit, marked so that each is drawn at once and then refetched. */
+function serialiseCache() {
+	const { queries } = dehydrate(queryClient, { shouldDehydrateQuery: isKept });
+	let room = MAX_CHARACTERS;
+	const entries = queries
+		.sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+		.map(({ state, ...query }) => {
+			const settled = { status: 'success', error: null, fetchFailureReason: null, isInvalidated: true };
+			return JSON.stringify({ ...query, state: { ...state, ...settled } });
+		})
+		.filter((entry) => entry.length <= room && (room -= entry.length) >= 0);
+	return `[${entries.join(',')}]`;
+}
+
+/** Restores one account's cached replies and keeps saving them. Returns a function that saves and stops. */
+export async function keepQueryCache(storage, onFailure) {
+	const queries = await storage
+		.getItem(CACHE_NAME)
+		.then(JSON.parse)
+		.catch(() => null);
+	queryClient.clear();
+	hydrate(queryClient, { queries: queries ?? [] });
+
+	let timer = null;
+	function save() {
+		clearTimeout(timer);
+		timer = null;
+		storage.setItem(CACHE_NAME, serialiseCache()).catch(onFailure);
+	}
+	const unsubscribe = queryClient.getQueryCache().subscribe(({ type, action, query }) => {
+		const changed = type === 'removed' || action?.type === 'success' || action?.type === 'setState';
+		if (changed && query.meta?.persist) timer ??= setTimeout(save, SAVE_DELAY_MS);
+	});
+	return () => {
+		unsubscribe();
+		if (timer) save();
+	};
+}

@@ -1,0 +1,16 @@
+import ChatOutbox from '@/components/chat/ChatOutbox';
+import ClaimDraftSync from '@/components/claims/ClaimDraftSync';
+import PushListener from '@/components/notifications/PushListener';
+import { LargeTextSync } from './LargeTextSync';
+
+/** Background work of the signed-in account. It loads after the first screen, and stops at a lock or sign-out. */
+export function Workers() {
+	return (
+		<>
+			<ClaimDraftSync />
+			<ChatOutbox />
+			<PushListener />
+			<LargeTextSync />
+		</>
+	);
+}

@@ -1,0 +1,3 @@
+export default function ChatOutbox() {
+	return null;
+}

@@ -1,0 +1,34 @@
+import { QueryClientProvider, focusManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { Provider } from 'react-redux';
+import { queryClient } from '@/api/queryClient';
+import { watchReachability } from '@/api/reachability';
+import { openSocket } from '@/api/socket';
+import { InputWatcher } from '@/device/InputWatcher';
+import { useSession } from '@/hooks/useSession';
+import { noteInput, watchIdle } from '@/lib/session/idleWatch';
+import { startSession, stopSession } from '@/lib/session/lifecycle';
+import { store } from '@/store';
+
+/** The store, the query cache, the session and the socket. Mounting it is the app's start. */
+export function DataProviders({ children }) {
+	const { status, covered } = useSession();
+
+	useEffect(() => {
+		startSession();
+		const stops = [watchReachability(), watchIdle(), stopSession];
+		return () => stops.forEach((stop) => stop());
+	}, []);
+
+	useEffect(() => (status === 'signedIn' ? openSocket() : undefined), [status]);
+
+	useEffect(() => focusManager.setFocused(!covered), [covered]);
+
+	return (
+		<Provider store={store}>
+			<QueryClientProvider client={queryClient}>
+				<InputWatcher onInput={noteInput}>{children}</InputWatcher>
+			</QueryClientProvider>
+		</Provider>
+	);
+}

@@ -1,0 +1,1 @@
+export const apiUrl = () => `${window.location.origin}/api`;

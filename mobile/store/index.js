@@ -1,0 +1,77 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { combineSlices, configureStore, createAction } from '@reduxjs/toolkit';
+import createPersistoid from 'redux-persist/lib/createPersistoid';
+import getStoredState from 'redux-persist/lib/getStoredState';
+import { STORAGE_FORMAT } from '@/lib/storage/format';
+import { claimDraftsSlice, selectUnsentClaimCount } from './claimDraftsSlice';
+import { displaySlice } from './display';
+import { formDraftsSlice, selectFormDraftCount } from './formDraftsSlice';
+import { largeTextSlice } from './largeTextSlice';
+import { openRequestsSlice } from './openRequestsSlice';
+import { selectUnsentMessageCount, unsentMessagesSlice } from './unsentMessagesSlice';
+
+/** Readable, and shared by everyone who uses the device. */
+const DEVICE_SLICES = [displaySlice, largeTextSlice];
+/** Encrypted per account, and wiped at sign-out. */
+const ACCOUNT_SLICES = [claimDraftsSlice, unsentMessagesSlice, formDraftsSlice, openRequestsSlice];
+
+/** What signing out would lose. */
+export const selectUnsentWork = (state) => ({
+	claims: selectUnsentClaimCount(state),
+	messages: selectUnsentMessageCount(state),
+	forms: selectFormDraftCount(state),
+});
+
+const slicesReplaced = createAction('store/slicesReplaced');
+const sliceReducer = combineSlices(...DEVICE_SLICES, ...ACCOUNT_SLICES);
+
+export const store = configureStore({
+	reducer: (state, action) =>
+		sliceReducer(slicesReplaced.match(action) ? { ...state, ...action.payload } : state, action),
+	devTools: false,
+});
+
+/** Stored fields go over the initial ones, so a field added in a later release gets its default. */
+function replaceSlices(slices, stored) {
+	const entries = slices.map(({ reducerPath, getInitialState }) => {
+		const [initial, kept] = [getInitialState(), stored?.[reducerPath]];
+		return [reducerPath, Array.isArray(initial) ? (kept ?? initial) : { ...initial, ...kept }];
+	});
+	store.dispatch(slicesReplaced(Object.fromEntries(entries)));
+}
+
+const writers = new Set();
+
+/** Resolves once every change so far is on the device. */
+export const flushStore = () => Promise.all([...writers].map((writer) => writer.flush()));
+
+// redux-persist's reader and writer are used directly, because persistReducer cannot change its storage.
+async function keepSlices(slices, config) {
+	replaceSlices(slices, await getStoredState(config).catch(() => null));
+	const writer = createPersistoid({ ...config, whitelist: slices.map((slice) => slice.reducerPath) });
+	const unsubscribe = store.subscribe(() => writer.update(store.getState()));
+	writers.add(writer);
+	return () => {
+		unsubscribe();
+		writers.delete(writer);
+		writer.flush();
+		replaceSlices(slices, null);
+	};
+}
+
+let stopDeviceSlices;
+
+export async function keepDeviceSlices() {
+	const stopEarlier = stopDeviceSlices;
+	stopDeviceSlices = null;
+	stopEarlier?.();
+	stopDeviceSlices = await keepSlices(DEVICE_SLICES, {
+		storage: AsyncStorage,
+		keyPrefix: `${STORAGE_FORMAT}/`,
+		key: 'device',
+	});
+}
+
+/** Returns a function that saves the account's slices and empties them. */
+export const keepAccountSlices = (storage, writeFailHandler) =>
+	keepSlices(ACCOUNT_SLICES, { storage, writeFailHandler, keyPrefix: '', key: 'store' });

@@ -1,0 +1,95 @@
+// Stand-ins for the phone's storage, keychain, cipher, biometrics and network hints. Listed in setupFiles.
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+	require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock('expo-secure-store', () => {
+	const { phone } = require('./phone');
+	const working = () => {
+		if (phone.secureStoreFails) throw new Error('The keychain is unavailable.');
+		return phone.secureStore;
+	};
+	return {
+		async getItemAsync(key, { requireAuthentication } = {}) {
+			if (requireAuthentication && phone.biometrics === 'refused') throw new Error('User canceled');
+			if (requireAuthentication && phone.biometrics === 'changed') return null;
+			return working().get(key) ?? null;
+		},
+		setItemAsync: async (key, value) => void working().set(key, value),
+		deleteItemAsync: async (key) => void working().delete(key),
+	};
+});
+
+jest.mock('expo-local-authentication', () => ({
+	SecurityLevel: { NONE: 0, BIOMETRIC_STRONG: 3 },
+	getEnrolledLevelAsync: async () => (require('./phone').phone.biometrics === 'none' ? 0 : 3),
+}));
+
+// Real AES-GCM from Node, so that tests see the bytes that a phone would store.
+jest.mock('expo-crypto', () => {
+	const {
+		createCipheriv,
+		createDecipheriv,
+		randomBytes,
+		randomFillSync,
+		randomUUID,
+	} = require('node:crypto');
+	const { Buffer } = require('node:buffer');
+	const keyOf = (bytes) => ({ bytes, encoded: async (encoding) => bytes.toString(encoding) });
+	return {
+		randomUUID,
+		getRandomValues: (array) => randomFillSync(array),
+		AESEncryptionKey: {
+			generate: async () => keyOf(randomBytes(32)),
+			import: async (text, encoding) => keyOf(Buffer.from(text, encoding)),
+		},
+		AESSealedData: { fromCombined: (bytes) => Buffer.from(bytes) },
+		async aesEncryptAsync(bytes, key) {
+			const iv = randomBytes(12);
+			const cipher = createCipheriv('aes-256-gcm', key.bytes, iv);
+			const sealed = Buffer.concat([iv, cipher.update(bytes), cipher.final(), cipher.getAuthTag()]);
+			return { combined: async () => new Uint8Array(sealed) };
+		},
+		async aesDecryptAsync(sealed, key) {
+			const decipher = createDecipheriv('aes-256-gcm', key.bytes, sealed.subarray(0, 12));
+			decipher.setAuthTag(sealed.subarray(-16));
+			return new Uint8Array(Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final()]));
+		},
+	};
+});
+
+jest.mock('@react-native-community/netinfo', () => {
+	const { phone } = require('./phone');
+	return {
+		configure() {},
+		addEventListener(listener) {
+			phone.networkListeners.add(listener);
+			return () => phone.networkListeners.delete(listener);
+		},
+	};
+});
+
+jest.mock('@/device/sealedFiles', () => {
+	const { mkdtempSync, readFileSync, rmSync, writeFileSync } = require('node:fs');
+	const { fileURLToPath, pathToFileURL } = require('node:url');
+	const { phone } = require('./phone');
+	return {
+		openFolder: (accountId) => ({
+			has: async (name) => phone.documents.has(`${accountId}/${name}`),
+			read: async (name) => phone.documents.get(`${accountId}/${name}`) ?? null,
+			write: async (name, bytes) => void phone.documents.set(`${accountId}/${name}`, bytes),
+			remove: async (name) => void phone.documents.delete(`${accountId}/${name}`),
+		}),
+		async destroyFolder(accountId) {
+			for (const path of phone.documents.keys()) if (path.startsWith(accountId)) phone.documents.delete(path);
+		},
+		readUri: async (uri) => new Uint8Array(readFileSync(fileURLToPath(uri))),
+		lendUri(name, bytes) {
+			const folder = mkdtempSync(`${require('node:os').tmpdir()}/opened-`);
+			writeFileSync(`${folder}/${name}`, bytes);
+			const release = () => rmSync(folder, { recursive: true, force: true });
+			return { uri: pathToFileURL(`${folder}/${name}`).href, release };
+		},
+	};
+});
