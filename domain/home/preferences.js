@@ -5,7 +5,15 @@ export const MAX_PINS = 8;
 /** Each is named after the area that fills it, and this is their order until the customer changes it. */
 export const WIDGETS = ['coverage', 'contracts', 'claims', 'premiums', 'health'];
 
-export const DEFAULT_PINS = ['claims', 'premium', 'loan', 'certificates', 'contracts', 'health', 'chat'];
+export const DEFAULT_PREFERENCES = {
+	largeText: false,
+	pinnedMenus: ['claims', 'premium', 'loan', 'certificates', 'contracts', 'health', 'chat'],
+	notifyPrefs: { claims: true, payments: true, marketing: false },
+	widgetOrder: WIDGETS,
+	hiddenWidgets: [],
+	hideAmounts: false,
+	suggestMenus: true,
+};
 
 const keepKnown = (ids, known) => [...new Set(ids)].filter((id) => known.includes(id));
 
@@ -35,3 +43,13 @@ export const withChanges = (preferences, changes) => ({
 	...changes,
 	notifyPrefs: { ...preferences.notifyPrefs, ...changes.notifyPrefs },
 });
+
+/** A customer's stored choices over the defaults, less any menu or widget that has since been retired. */
+export function preferencesFrom(choices) {
+	const preferences = withChanges(DEFAULT_PREFERENCES, choices);
+	return {
+		...preferences,
+		pinnedMenus: tidyPins(preferences.pinnedMenus),
+		widgetOrder: completeWidgetOrder(preferences.widgetOrder),
+	};
+}

@@ -1,21 +1,61 @@
-import { sql } from 'kysely';
-import { runPrepared } from '../db/prepared.js';
+import { menuUseSchema, preferenceChangesSchema, snoozeSchema } from '../../domain/home/schemas.js';
+import { announceChange } from '../notifications/notify.js';
+import { changePreferences, readPreferences } from './preferences.js';
+import { readHome } from './read-home.js';
+import { endSnooze, snoozeNeed } from './snoozes.js';
+import { clearMenuUsage, recordMenuUse } from './usage.js';
 
 export function routes(app, ctx) {
-	const sections = Object.entries(ctx.areas).filter(([, area]) => area.home);
+	app.get('/home', { schema: { summary: 'Everything that Home shows' } }, ({ userId }) =>
+		readHome(ctx, userId),
+	);
 
-	app.get('/home', { schema: { summary: 'Everything that Home shows' } }, async ({ userId }) => {
-		const scope = { userId, now: ctx.now(), today: ctx.today(), ctx };
-		const columns = sections.map(
-			([name, area]) => sql`(${area.home.select(scope)}) as ${sql.raw(`"${name}"`)}`,
-		);
-		const [row] = await runPrepared(ctx, sql`select ${sql.join(columns)}`);
-		const home = { needs: [] };
-		for (const [name, area] of sections) {
-			const { widget, needs = [] } = area.home.present(row[name], scope);
-			home[name] = widget;
-			home.needs.push(...needs);
-		}
-		return home;
-	});
+	app.post(
+		'/home/snoozes',
+		{ schema: { summary: 'Put off something that is not urgent', body: snoozeSchema } },
+		async ({ userId, body }, reply) => reply.code(201).send(await snoozeNeed(ctx, userId, body.needId)),
+	);
+
+	app.delete(
+		'/home/snoozes/:needId',
+		{ schema: { summary: 'Bring back something that was put off', params: snoozeSchema } },
+		async ({ userId, params }, reply) => {
+			await endSnooze(ctx.db, userId, params.needId);
+			return reply.code(204).send();
+		},
+	);
+
+	app.get('/me/preferences', { schema: { summary: 'Read the preferences' } }, ({ userId }) =>
+		readPreferences(ctx.db, userId),
+	);
+
+	app.patch(
+		'/me/preferences',
+		{ schema: { summary: 'Change any of the preferences', body: preferenceChangesSchema } },
+		({ userId, body }) =>
+			ctx.transact(async (tx) => {
+				const preferences = await changePreferences(tx, userId, body);
+				if (body.suggestMenus === false) await clearMenuUsage(tx, userId);
+				announceChange(ctx, tx, userId, ['preferences']);
+				return preferences;
+			}),
+	);
+
+	app.post(
+		'/me/menu-usage',
+		{ schema: { summary: 'Count a visit to a menu, for suggestions', body: menuUseSchema } },
+		async ({ userId, body }, reply) => {
+			await ctx.transact((tx) => recordMenuUse(ctx, tx, userId, body.menu));
+			return reply.code(204).send();
+		},
+	);
+
+	app.delete(
+		'/me/menu-usage',
+		{ schema: { summary: 'Forget which menus were used' } },
+		async ({ userId }, reply) => {
+			await clearMenuUsage(ctx.db, userId);
+			return reply.code(204).send();
+		},
+	);
 }

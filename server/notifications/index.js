@@ -1,10 +1,51 @@
+import { z } from 'zod';
+import { instantField } from '../../domain/fields.js';
+import { findOwned } from '../core/ownership.js';
 import { pageQuery, readPage } from '../core/paging.js';
+import { idParams } from '../core/validation.js';
+import { NOTIFICATION_FIELDS, announceChange } from './notify.js';
+
+// The app names the newest one that it showed, so that one arriving meanwhile stays unread.
+const readAllSchema = z.object({ upTo: instantField });
 
 export function routes(app, ctx) {
-	app.get('/notifications', { schema: { summary: 'Read the inbox', querystring: pageQuery } }, (request) =>
-		readPage(
-			ctx.db.selectFrom('notifications').selectAll().where('userId', '=', request.userId),
-			request.query,
-		),
+	async function markRead(userId, isChosen) {
+		await ctx.db
+			.updateTable('notifications')
+			.set({ readAt: ctx.now() })
+			.where('userId', '=', userId)
+			.where('readAt', 'is', null)
+			.where(isChosen)
+			.execute();
+		announceChange(ctx, ctx.db, userId, ['notifications']);
+	}
+
+	app.get(
+		'/notifications',
+		{ schema: { summary: 'Read the inbox', querystring: pageQuery } },
+		({ userId, query }) =>
+			readPage(
+				ctx.db.selectFrom('notifications').select(NOTIFICATION_FIELDS).where('userId', '=', userId),
+				query,
+			),
+	);
+
+	app.post(
+		'/notifications/:id/read',
+		{ schema: { summary: 'Mark a notification as read', params: idParams } },
+		async ({ userId, params }, reply) => {
+			const { id } = await findOwned(ctx.db, 'notifications', params.id, userId);
+			await markRead(userId, (eb) => eb('id', '=', id));
+			return reply.code(204).send();
+		},
+	);
+
+	app.post(
+		'/notifications/read',
+		{ schema: { summary: 'Mark every notification up to a time as read', body: readAllSchema } },
+		async ({ userId, body }, reply) => {
+			await markRead(userId, (eb) => eb('createdAt', '<=', new Date(body.upTo)));
+			return reply.code(204).send();
+		},
 	);
 }

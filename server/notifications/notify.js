@@ -1,20 +1,31 @@
+import { isKindOn } from '../../domain/notifications/kinds.js';
+import { findConsent } from '../consents/consents.js';
 import { customerRoom } from '../core/rooms.js';
 import { toJson } from '../db/json.js';
 import { afterCommit } from '../db/transactions.js';
+import { readPreferences } from '../home/preferences.js';
 
 /** Tells a customer's open apps, once `tx` commits, to read these areas and Home again. */
 export function announceChange(ctx, tx, userId, areas) {
 	afterCommit(tx, () => ctx.emit(customerRoom(userId), 'data:changed', { areas }));
 }
 
-/** Stores a notification in the customer's inbox, and sends it to their open apps once `tx` commits. */
+export const NOTIFICATION_FIELDS = ['id', 'kind', 'area', 'event', 'params', 'link', 'createdAt', 'readAt'];
+
+/**
+ * Stores a notification in the customer's inbox and, if its kind is on, sends it to their open apps once `tx`
+ * commits. Marketing is not even stored unless both its consent and its switch are on.
+ */
 export async function notify(ctx, tx, userId, { kind, area, event, params = {}, link }) {
+	const isOn = isKindOn((await readPreferences(tx, userId)).notifyPrefs, kind);
+	if (kind === 'marketing' && !(isOn && (await findConsent(tx, userId, 'marketing')))) return;
+
 	const notification = await tx
 		.insertInto('notifications')
 		.values({ userId, kind, area, event, params: toJson(params), link, createdAt: ctx.now() })
-		.returningAll()
+		.returning(NOTIFICATION_FIELDS)
 		.executeTakeFirstOrThrow();
-	afterCommit(tx, () => ctx.emit(customerRoom(userId), 'notification:new', notification));
+	if (isOn) afterCommit(tx, () => ctx.emit(customerRoom(userId), 'notification:new', notification));
 	announceChange(ctx, tx, userId, [area, 'notifications']);
 }
 
