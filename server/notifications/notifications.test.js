@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { giveConsent } from '../consents/consents.js';
 import { eventually } from '../testing/helpers.js';
 import { startTestServer } from '../testing/start.js';
 import { notify } from './notify.js';
@@ -46,7 +47,7 @@ test('marketing goes out only with both the consent and the switch', async () =>
 	const setSwitch = (marketing) => customer.ok.patch('/me/preferences', { notifyPrefs: { marketing } });
 	await setSwitch(true);
 	await send(customer, 'marketing', 'switchOnly');
-	await customer.ok.post('/consents', { purpose: 'marketing' });
+	await server.ctx.transact((tx) => giveConsent(server.ctx, tx, customer.userId, 'marketing'));
 	await send(customer, 'marketing', 'both');
 	await setSwitch(false);
 	await send(customer, 'marketing', 'consentOnly');
