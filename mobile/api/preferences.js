@@ -1,3 +1,4 @@
+import { withChanges } from '@insurance-claims/domain/home/preferences';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { api, getJson } from './client';
 import { queryClient, refreshAreas } from './queryClient';
@@ -6,12 +7,6 @@ export const preferencesKey = ['preferences'];
 
 const savesUnderWay = () => queryClient.isMutating({ mutationKey: preferencesKey });
 
-const withChanges = (preferences, changes) => ({
-	...preferences,
-	...changes,
-	notifyPrefs: { ...preferences.notifyPrefs, ...changes.notifyPrefs },
-});
-
 export const usePreferences = (options) =>
 	useQuery({
 		queryKey: preferencesKey,
@@ -19,6 +14,9 @@ export const usePreferences = (options) =>
 		meta: { persist: true },
 		...options,
 	});
+
+/** The preferences as last loaded, if they have been, without asking the server. */
+export const useKnownPreferences = () => usePreferences({ enabled: false }).data;
 
 /** For a reply that carries the preferences, as Home's does. A change being saved is newer, and stays. */
 export function seedPreferences(preferences) {
