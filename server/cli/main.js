@@ -46,6 +46,16 @@ program
 	.description("add the first member of staff straight to serve's database, and print their token")
 	.action(run('./add-admin.js', 'addAdmin'));
 
+program
+	.command('backup <file>')
+	.description("write serve's database, media and key to one encrypted file")
+	.action(run('./backup.js', 'backupCommand'));
+
+program
+	.command('restore <file>')
+	.description('restore a backup into an empty data folder and database')
+	.action(run('./backup.js', 'restoreCommand'));
+
 addDiagnose(program);
 addStaffCommands(program);
 

@@ -6,6 +6,13 @@ const MISMATCH = {
 	live: 'The demo made this database, and its sample sign-ins are public. Give serve another one.',
 };
 
+export async function listTables(db) {
+	const { rows } = await sql`
+		select tablename from pg_tables where schemaname not in ('pg_catalog', 'information_schema')
+	`.execute(db);
+	return rows.map((row) => row.tablename);
+}
+
 /**
  * Marks an empty database as the demo's or as live, before anything else is written to it, and refuses
  * one of the other kind or one whose data another SECRET_KEY encrypted.
@@ -14,10 +21,8 @@ export function claimDatabase(db, kind, vault) {
 	const keyCheck = vault.digest('installation');
 	return db.transaction().execute(async (tx) => {
 		await sql`select pg_advisory_xact_lock(hashtext('installation'))`.execute(tx);
-		const { rows: tables } = await sql`
-			select tablename from pg_tables where schemaname not in ('pg_catalog', 'information_schema')
-		`.execute(tx);
-		if (!tables.some((table) => table.tablename === 'installation')) {
+		const tables = await listTables(tx);
+		if (!tables.includes('installation')) {
 			if (kind === 'demo' && tables.length > 0) throw new UsageError(MISMATCH.demo);
 			await sql`create table installation (kind text not null, key_check text not null, seeded_at timestamptz)`.execute(
 				tx,

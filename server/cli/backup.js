@@ -1,0 +1,22 @@
+import { join } from 'node:path';
+import { z } from 'zod';
+import { backUp } from '../backup/backup.js';
+import { restore } from '../backup/restore.js';
+import { readSettings, storageSettings } from '../settings.js';
+
+const backupSettings = storageSettings.extend({
+	BACKUP_PASSPHRASE: z.string().min(12, 'needs 12 characters or more'),
+});
+
+export async function backupCommand(file) {
+	await backUp(readSettings(backupSettings, process.env), file);
+	console.log(`Wrote ${file}. Only BACKUP_PASSPHRASE opens it, so keep that somewhere else.`);
+}
+
+export async function restoreCommand(file) {
+	const settings = readSettings(backupSettings.omit({ SECRET_KEY: true }), process.env);
+	await restore(settings, file);
+	console.log(
+		`Restored. Set SECRET_KEY to the contents of ${join(settings.DATA_DIR, 'secret.key')}, then delete that file.`,
+	);
+}
