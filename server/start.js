@@ -7,6 +7,7 @@ import { startSockets } from './core/sockets.js';
 import { createVault } from './core/vault.js';
 import { claimDatabase } from './db/installation.js';
 import { migrate, openDatabase } from './db/open.js';
+import { withStartupLock } from './db/postgres.js';
 import { transact } from './db/transactions.js';
 import { gateways } from './gateways/index.js';
 
@@ -48,16 +49,7 @@ export async function startServer(settings, options = {}) {
 	};
 
 	let jobs;
-	async function close() {
-		// Closing the transports, rather than disconnecting, tells clients to reconnect elsewhere.
-		ctx.io?.engine.close();
-		await app.close();
-		await jobs?.stop();
-		await ctx.io?.of('/').adapter.close();
-		await pool.end();
-	}
-
-	try {
+	async function prepare() {
 		await claimDatabase(db, kind, ctx.vault);
 		await migrate(db);
 		ctx.io = startSockets(ctx, app.server, settings.DATABASE_URL && pool);
@@ -66,6 +58,21 @@ export async function startServer(settings, options = {}) {
 		ctx.enqueue = jobs.enqueue;
 		for (const area of Object.values(areas)) await area.prepare?.(ctx);
 		await seed?.(ctx);
+	}
+
+	async function close() {
+		// Closing the transports, rather than disconnecting, tells clients to reconnect elsewhere.
+		ctx.io?.engine.close();
+		// A connection that was busy at first would stay open for reuse after its reply.
+		const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
+		await app.close().finally(() => clearInterval(sweep));
+		await jobs?.stop();
+		await ctx.io?.of('/').adapter.close();
+		await pool.end();
+	}
+
+	try {
+		await (settings.DATABASE_URL ? withStartupLock(pool, prepare) : prepare());
 		await mountRoutes(app, ctx);
 		await extend?.(app, ctx);
 		await jobs.startWorkers();

@@ -10,4 +10,4 @@ const release = await lockfile.lock(folder, {
 	retries: { retries: 22, factor: 1, minTimeout: 200 },
 });
 parentPort.postMessage('locked');
-parentPort.once('message', release);
+parentPort.once('message', () => release());

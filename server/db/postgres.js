@@ -20,3 +20,15 @@ export async function openPostgres(url, { size, onError }) {
 	}
 	return pool;
 }
+
+/** Runs `work` while no other server process runs its own: two that create job queues together deadlock. */
+export async function withStartupLock(pool, work) {
+	const client = await pool.connect();
+	try {
+		await client.query("select pg_advisory_lock(hashtext('startup'))");
+		return await work();
+	} finally {
+		// Ending the connection frees the lock, whatever state it is in.
+		client.release(true);
+	}
+}

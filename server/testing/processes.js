@@ -1,7 +1,12 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { parseEnv } from 'node:util';
 import { CLI } from './helpers.js';
+
+// A test that fails half-way must leave no server behind.
+const running = new Set();
+process.on('exit', () => running.forEach((child) => child.kill('SIGKILL')));
 
 export async function freePort() {
 	const probe = createServer().listen(0, '127.0.0.1');
@@ -14,7 +19,8 @@ export async function freePort() {
 /** Starts a long-running command, and resolves once its output matches `ready`. */
 export async function spawnCli(args, { env, ready }) {
 	const child = spawn(process.execPath, [CLI, ...args], { env: { PATH: process.env.PATH, ...env } });
-	const exited = once(child, 'exit');
+	running.add(child);
+	const exited = once(child, 'exit').finally(() => running.delete(child));
 	let output = '';
 	await new Promise((resolve, reject) => {
 		for (const stream of [child.stdout, child.stderr]) {
@@ -39,6 +45,12 @@ export async function spawnCli(args, { env, ready }) {
 
 export async function spawnServe(env) {
 	const port = env.PORT ?? (await freePort());
-	const running = await spawnCli(['serve'], { env: { ...env, PORT: port }, ready: /Server listening/ });
-	return { ...running, url: `http://127.0.0.1:${port}` };
+	const started = await spawnCli(['serve'], { env: { ...env, PORT: port }, ready: /Server listening/ });
+	return { ...started, url: `http://127.0.0.1:${port}` };
+}
+
+/** `insurance-claims sandbox` on free ports, with the settings that it prints. */
+export async function spawnSandbox(...args) {
+	const started = await spawnCli(['sandbox', '--port', '0', ...args], { ready: /sandbox is running/ });
+	return { ...started, settings: parseEnv(started.output()) };
 }
