@@ -135,6 +135,12 @@ export function judgeLines(portfolio, distinct) {
 	return lines;
 }
 
+/** Whether the line is this person's, counted or not. */
+export const isTheirs = (line) => !['otherPerson', 'unassigned', 'duplicatePolicy'].includes(line.reason);
+
+export const theirLines = (lines, category) =>
+	lines.filter((line) => line.category === category && isTheirs(line));
+
 /** Brain and heart diagnosis have no target, but customers look for them by name. */
 export const namedBenefits = (lines) =>
 	lines.filter((line) => line.live && line.category === 'other' && ['brain', 'heart'].includes(line.topic));

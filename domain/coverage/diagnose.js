@@ -1,15 +1,13 @@
 import { CATEGORIES } from './categories.js';
-import { payingLines, totalsByCategory } from './counting.js';
+import { isTheirs, payingLines, totalsByCategory } from './counting.js';
 import { findingsOf } from './findings.js';
 import { DEFAULT_GUIDELINE } from './guideline.js';
 import { coverOverTime, nextDrop } from './timeline.js';
 import { addUp } from './totals.js';
 
-const NOT_THEIRS = ['otherPerson', 'unassigned', 'duplicatePolicy'];
-
 function listPolicies(distinct, lines) {
 	const insuring = new Set();
-	for (const line of lines) if (!NOT_THEIRS.includes(line.reason)) insuring.add(line.policyKey);
+	for (const line of lines) if (isTheirs(line)) insuring.add(line.policyKey);
 	return [...distinct].map(([key, { policy, monthlyPremium }]) => ({
 		key,
 		id: policy.id ?? null,

@@ -18,58 +18,66 @@ const status = z.preprocess(
 	(value) => POLICY_STATUSES.find((known) => loosely(known) === loosely(value)) ?? value,
 	z.enum(POLICY_STATUSES),
 );
+
+/** Extra fields are ignored, but `end_date` for `endDate` would silently count cover that has ended. */
+function fields(shape) {
+	const spellings = new Map(Object.keys(shape).map((key) => [loosely(key), key]));
+	function refuseMisspelt(value, context) {
+		for (const key of value && typeof value === 'object' ? Object.keys(value) : []) {
+			const meant = Object.hasOwn(shape, key) ? undefined : spellings.get(loosely(key));
+			if (meant) context.addIssue({ code: 'custom', path: [key], message: `must be spelt ${meant}` });
+		}
+		return value;
+	}
+	return z.preprocess(refuseMisspelt, z.object(shape));
+}
+
 const currency = lineField(3)
 	.toUpperCase()
 	.regex(/^[A-Z]{3}$/, 'must be a three-letter code such as KRW');
 
-const line = z
-	.object({
-		name: lineField(300),
-		code: optional(lineField(20)),
-		amount: wonField,
-		currency: optional(currency),
-		insured: optional(identifier),
-		status: optional(status),
-		startDate: optional(dateField),
-		endDate: optional(dateField),
-		renewable: optional(z.union([z.boolean(), z.stringbool()], 'must be true or false')),
-	})
-	.refine(({ startDate, endDate }) => !startDate || !endDate || startDate <= endDate, {
-		path: ['endDate'],
-		error: 'is before startDate',
-	});
+const line = fields({
+	name: lineField(300),
+	code: optional(lineField(20)),
+	amount: wonField,
+	currency: optional(currency),
+	insured: optional(identifier),
+	status: optional(status),
+	startDate: optional(dateField),
+	endDate: optional(dateField),
+	renewable: optional(z.union([z.boolean(), z.stringbool()], 'must be true or false')),
+}).refine(({ startDate, endDate }) => !startDate || !endDate || startDate <= endDate, {
+	path: ['endDate'],
+	error: 'is before startDate',
+});
 
-const policy = z
-	.object({
-		insurer: lineField(100),
-		policyNumber: identifier,
-		productName: optional(lineField(300)),
-		status,
-		monthlyPremium: optional(wonField),
-		currency: optional(currency),
-		coverages: z.array(line).max(MAX_LINES_PER_POLICY),
-	})
-	.transform(({ currency: policyCurrency, coverages, ...rest }) => ({
-		...rest,
-		coverages: coverages.map((each) => ({ ...each, currency: each.currency ?? policyCurrency })),
-	}));
+const policy = fields({
+	insurer: lineField(100),
+	policyNumber: identifier,
+	productName: optional(lineField(300)),
+	status,
+	monthlyPremium: optional(wonField),
+	currency: optional(currency),
+	coverages: z.array(line).max(MAX_LINES_PER_POLICY),
+}).transform(({ currency: policyCurrency, coverages, ...rest }) => ({
+	...rest,
+	coverages: coverages.map((each) => ({ ...each, currency: each.currency ?? policyCurrency })),
+}));
 
-export const portfolioSchema = z
-	.object({
-		asOf: dateField,
-		person: z.object({
-			id: identifier.default('self'),
-			birthDate: dateField,
-			annualIncome: optional(wonField),
-			dependants: optional(dependantsField),
-			debt: optional(wonField),
-		}),
-		policies: z.array(policy).max(MAX_POLICIES),
-	})
-	.refine(({ asOf, person }) => person.birthDate <= asOf, {
-		path: ['person', 'birthDate'],
-		error: 'is after asOf',
-	});
+export const portfolioSchema = fields({
+	asOf: dateField,
+	person: fields({
+		id: identifier.default('self'),
+		birthDate: dateField,
+		annualIncome: optional(wonField),
+		dependants: optional(dependantsField),
+		debt: optional(wonField),
+	}),
+	policies: z.array(policy).max(MAX_POLICIES),
+}).refine(({ asOf, person }) => person.birthDate <= asOf, {
+	path: ['person', 'birthDate'],
+	error: 'is after asOf',
+});
 
 const years = z.int().min(0).max(120);
 

@@ -1,1 +1,14 @@
-export function addDiagnose() {}
+import { Option } from 'commander';
+
+export function addDiagnose(program) {
+	program
+		.command('diagnose <file>')
+		.description('diagnose a portfolio file; needs no server')
+		.option('--json', 'print the whole report as JSON')
+		.addOption(new Option('--guideline <file>', 'take the targets from this file').env('COVERAGE_GUIDELINE'))
+		.addOption(new Option('--language <language>', 'of the table').choices(['en', 'ko']).default('en'))
+		.option('--encoding <name>', 'of the portfolio file, such as euc-kr or utf-16le', 'utf-8')
+		.action(async (file, options) =>
+			(await import('../coverage/diagnose-file.js')).diagnoseFile(file, options),
+		);
+}

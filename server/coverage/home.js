@@ -1,0 +1,14 @@
+import { portfolioFor } from '../../domain/coverage/household.js';
+import { addUp } from '../../domain/coverage/totals.js';
+import { selectHousehold } from './household-query.js';
+import { presentHousehold } from './household.js';
+
+export const home = {
+	select: ({ userId }) => selectHousehold(userId),
+	present(stored, { ctx }) {
+		const household = presentHousehold(ctx, stored);
+		const { perCategory } = addUp(portfolioFor(household), household.guideline);
+		const insurerCount = new Set(household.policies.map((policy) => policy.insurer)).size;
+		return { widget: { consented: household.consented, insurerCount, perCategory } };
+	},
+};
