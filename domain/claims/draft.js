@@ -40,13 +40,15 @@ export function missingParts(draft, documentCount) {
 /**
  * Why this date cannot be claimed for, or null. Cover is judged on the day of the incident, so a
  * contract that has lapsed since still pays.
- * @param {{ startDate: string, endedOn?: string | null }} [contract] `endedOn` is its first day without cover.
+ * @param {object} [contract] `endDate` is its term's last day; `endedOn` is the first day without cover
+ *   of one that lapsed or was terminated.
  */
 export function incidentDateProblem(incidentDate, contract, today) {
 	if (incidentDate > today) return 'future_date';
 	if (!contract) return null;
 	if (incidentDate < contract.startDate) return 'before_cover';
 	if (contract.endedOn && incidentDate >= contract.endedOn) return 'after_cover';
+	if (contract.endDate && incidentDate > contract.endDate) return 'after_cover';
 	return null;
 }
 

@@ -1,1 +1,4 @@
-export {};
+export { home } from './home.js';
+export { jobs } from './expiry.js';
+export { routes } from './routes.js';
+export { staffRoutes } from './staff-routes.js';

@@ -1,11 +1,11 @@
 import pLimit from 'p-limit';
 import sharp from 'sharp';
+import { DOCUMENT_LONG_EDGE, MAX_IMAGE_BYTES, MAX_IMAGE_PIXELS } from '../../domain/media/limits.js';
 import { Refusal } from '../core/errors.js';
+import { openSpool } from './spool.js';
 import { withStoredFile } from './store.js';
 
-export const MAX_IMAGE_BYTES = 10_485_760;
-const MAX_PIXELS = 64_000_000;
-const LONGEST_SIDE = 3000;
+const PART_LIMITS = { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 8, fieldSize: 1000 };
 
 // Only these three decoders may see an upload: the others include an SVG parser.
 sharp.block({ operation: ['VipsForeignLoad'] });
@@ -17,45 +17,60 @@ sharp.cache(false);
 // Decoding takes far more memory than the upload, and a thread that file writes and passwords also need.
 const inTurn = pLimit(2);
 
+const tooLarge = () => new Refusal(413, 'image_too_large', 'The image is larger than 10 MB.');
+
 async function reencode(bytes) {
 	try {
-		return await sharp(bytes, { limitInputPixels: MAX_PIXELS, failOn: 'error' })
+		return await sharp(bytes, { limitInputPixels: MAX_IMAGE_PIXELS, failOn: 'error' })
 			.autoOrient()
-			.resize(LONGEST_SIDE, LONGEST_SIDE, { fit: 'inside', withoutEnlargement: true })
+			.resize(DOCUMENT_LONG_EDGE, DOCUMENT_LONG_EDGE, { fit: 'inside', withoutEnlargement: true })
 			.flatten({ background: 'white' })
 			.jpeg({ quality: 85 })
 			.toBuffer();
 	} catch (error) {
 		if (/pixel limit/.test(error.message)) {
-			throw new Refusal(
-				422,
-				'too_many_pixels',
-				`The image has more than ${MAX_PIXELS / 1e6} million pixels.`,
-			);
+			const message = `The image has more than ${MAX_IMAGE_PIXELS / 1e6} million pixels.`;
+			throw new Refusal(422, 'too_many_pixels', message);
 		}
 		throw new Refusal(415, 'not_an_image', 'The file is not a readable JPEG, PNG or WebP image.');
 	}
 }
 
-async function readParts(request) {
-	if (!request.isMultipart())
-		throw new Refusal(415, 'unsupported_type', 'Send the image as multipart/form-data.');
+/** Writes the file to `spool`, and returns the other fields. */
+async function readParts(request, spool) {
 	const fields = {};
-	let bytes;
+	let file;
 	try {
-		for await (const part of request.parts({
-			limits: { fileSize: MAX_IMAGE_BYTES, files: 1, fields: 8, fieldSize: 1000 },
-		})) {
-			if (part.type === 'file') bytes = await part.toBuffer();
-			else fields[part.fieldname] = part.value;
+		for await (const part of request.parts({ limits: PART_LIMITS })) {
+			if (part.type === 'field') {
+				fields[part.fieldname] = part.value;
+				continue;
+			}
+			file = part.file;
+			for await (const chunk of file) await spool.append(chunk);
 		}
 	} catch (error) {
-		if (error.code === 'FST_REQ_FILE_TOO_LARGE')
-			throw new Refusal(413, 'image_too_large', 'The image is larger than 10 MB.');
+		// A full disk is our failure, not the sender's.
+		if (error.syscall === 'write') throw error;
+		if (error.code === 'FST_REQ_FILE_TOO_LARGE') throw tooLarge();
 		throw new Refusal(400, 'invalid_input', `The upload cannot be read: ${error.message}`);
 	}
-	if (!bytes) throw new Refusal(400, 'file_missing', 'The upload has no file.');
-	return { fields, bytes };
+	if (!file) throw new Refusal(400, 'file_missing', 'The upload has no file.');
+	if (file.truncated) throw tooLarge();
+	return fields;
+}
+
+async function readImage(ctx, request) {
+	const spool = await openSpool(ctx);
+	try {
+		const fields = await readParts(request, spool);
+		return await inTurn(async () => {
+			const bytes = await spool.read();
+			return { fields, digest: ctx.vault.digest(bytes), content: await reencode(bytes) };
+		});
+	} finally {
+		await spool.close();
+	}
 }
 
 /**
@@ -63,10 +78,14 @@ async function readParts(request) {
  * `record({ file, fields, fingerprint })` saves the rows; `fingerprint` is the `content` for `once`.
  */
 export async function receiveImage(ctx, request, record) {
-	const { fields, bytes } = await readParts(request);
-	const fingerprint = [fields, ctx.vault.digest(bytes)];
-	const content = await inTurn(() => reencode(bytes));
+	if (!request.isMultipart()) {
+		throw new Refusal(415, 'unsupported_type', 'Send the image as multipart/form-data.');
+	}
+	// Far past the limit there is no need to wait for the bytes. Just past it, reading them to the end
+	// lets a client that is still sending see the refusal.
+	if (request.headers['content-length'] > 5 * MAX_IMAGE_BYTES) throw tooLarge();
+	const { fields, digest, content } = await readImage(ctx, request);
 	return withStoredFile(ctx, { content, contentType: 'image/jpeg' }, (file) =>
-		record({ file, fields, fingerprint }),
+		record({ file, fields, fingerprint: [fields, digest] }),
 	);
 }

@@ -4,11 +4,8 @@ import { dirname, join } from 'node:path';
 
 const pathOf = (ctx, id) => join(ctx.settings.DATA_DIR, 'media', id.slice(0, 2), id);
 
-/**
- * Writes an encrypted file to disk, and passes its description to `record`, which stores it with
- * `recordMedia`. The file is durable before any row names it, and is removed if no row does.
- */
-export async function withStoredFile(ctx, { content, contentType }, record) {
+/** Writes an encrypted file durably, and returns its description for `recordMedia`. */
+export async function storeFile(ctx, { content, contentType }) {
 	const file = { id: randomUUID(), contentType, sizeBytes: content.length };
 	const path = pathOf(ctx, file.id);
 	await mkdir(dirname(path), { recursive: true, mode: 0o700 });
@@ -17,6 +14,15 @@ export async function withStoredFile(ctx, { content, contentType }, record) {
 		const folder = await open(dirname(path));
 		await folder.sync().finally(() => folder.close());
 	}
+	return file;
+}
+
+/**
+ * Stores a file, and passes its description to `record`, which names it with `recordMedia`. The file is
+ * durable before any row names it, and is removed if no row does.
+ */
+export async function withStoredFile(ctx, content, record) {
+	const file = await storeFile(ctx, content);
 	try {
 		return await record(file);
 	} finally {
@@ -26,7 +32,7 @@ export async function withStoredFile(ctx, { content, contentType }, record) {
 			.select('id')
 			.where('id', '=', file.id)
 			.executeTakeFirst();
-		if (!isNamed) await rm(path, { force: true });
+		if (!isNamed) await rm(pathOf(ctx, file.id), { force: true });
 	}
 }
 
