@@ -40,6 +40,9 @@ const LABELS = {
 };
 const NOTE = { size: 9, colour: COLOURS.muted };
 
+// The font has no Hanja, and this is the one that rider names use.
+const withoutHanja = (name) => name.replaceAll('無', '무');
+
 function drawSummary(flow, report, { language, insurer, labels, words }) {
 	flow.write(`${insurer} · ${labels.title}`, { size: 11, colour: COLOURS.accent, bold: true });
 	flow.space(10);
@@ -79,7 +82,7 @@ function drawLines(flow, report, category, { language, labels, words }) {
 		const amountStyle = line.counted ? { bold: true } : { colour: COLOURS.muted };
 		flow.row(
 			[
-				[line.name, {}],
+				[withoutHanja(line.name), {}],
 				[note.filter(Boolean).join(' · '), NOTE],
 			],
 			describeAmount(line, language),
