@@ -15,7 +15,8 @@ export function loanBlock(kind, loan) {
 		return loan.loanBalance > 0 ? null : 'nothing_to_repay';
 	}
 	if (loan.status === 'lapsed') return 'contract_lapsed';
-	return isInForce(loan) ? null : 'contract_not_active';
+	const hasMatured = Boolean(loan.endDate) && loan.endDate < loan.asOf;
+	return isInForce(loan) && !hasMatured ? null : 'contract_not_active';
 }
 
 /** Why this amount cannot be drawn or repaid, or null. */

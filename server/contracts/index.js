@@ -1,67 +1,45 @@
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
-import { notFound } from '../core/errors.js';
 import { pageQuery, readPage } from '../core/paging.js';
 import { idParams } from '../core/validation.js';
+import { bankAccountRoutes } from './bank-accounts.js';
+import { presentContract, readContract, selectContracts } from './contracts.js';
+import { linkContracts } from './link.js';
+import { paymentChangeRoutes } from './payment-change.js';
 
 export { home } from './home.js';
-
-const ownContracts = (db, userId) =>
-	db
-		.selectFrom('contracts')
-		.selectAll()
-		.select((eb) => [
-			jsonArrayFrom(
-				eb
-					.selectFrom('contractInsureds')
-					.innerJoin('persons', 'persons.id', 'personId')
-					.select(['persons.id', 'persons.name'])
-					.whereRef('contractId', '=', 'contracts.id'),
-			).as('insured'),
-			eb
-				.selectFrom('instalments')
-				.select((inner) => inner.fn.min('dueDate').as('dueDate'))
-				.whereRef('contractId', '=', 'contracts.id')
-				.where('state', '<>', 'paid')
-				.as('nextDueDate'),
-		])
-		.where('userId', '=', userId);
-
-const present = ({ holderIdentityId, loanRateBp, ...contract }) => ({
-	...contract,
-	loanRate: loanRateBp / 10_000,
-});
+export { staffRoutes } from './staff.js';
 
 export function routes(app, ctx) {
-	app.get('/contracts', { schema: { summary: 'List contracts', querystring: pageQuery } }, (request) =>
-		readPage(ownContracts(ctx.db, request.userId), request.query, { oldestFirst: true, present }),
+	app.get(
+		'/contracts',
+		{ schema: { summary: 'List contracts', querystring: pageQuery } },
+		({ userId, query }) =>
+			readPage(selectContracts(ctx).where('userId', '=', userId), query, {
+				oldestFirst: true,
+				present: presentContract,
+			}),
 	);
 
 	app.get(
 		'/contracts/:id',
 		{ schema: { summary: 'Read a contract', params: idParams } },
-		async ({ userId, params }) => {
-			const contract = await ownContracts(ctx.db, userId)
-				.where('id', '=', params.id)
-				.executeTakeFirstOrThrow(notFound);
-			const coverages = await ctx.db
-				.selectFrom('contractCoverages')
-				.selectAll()
-				.where('contractId', '=', contract.id)
-				.orderBy('position')
-				.execute();
-			return { ...present(contract), coverages };
-		},
+		({ userId, params }) => readContract(ctx, { id: params.id, userId }),
 	);
 
-	app.get(
-		'/bank-accounts',
-		{ schema: { summary: 'List bank accounts', querystring: pageQuery } },
-		(request) => {
-			const accounts = ctx.db
-				.selectFrom('bankAccounts')
-				.select(['id', 'bank', 'numberMasked', 'holder', 'verified', 'createdAt'])
-				.where('userId', '=', request.userId);
-			return readPage(accounts, request.query, { oldestFirst: true });
-		},
+	app.post(
+		'/contracts/link',
+		{ schema: { summary: 'Find my insurance: link the contracts held under this verified identity' } },
+		({ userId }) =>
+			ctx.transact(async (tx) => {
+				const linked = await linkContracts(ctx, tx, userId);
+				const { total } = await tx
+					.selectFrom('contracts')
+					.select((eb) => eb.fn.countAll().as('total'))
+					.where('userId', '=', userId)
+					.executeTakeFirstOrThrow();
+				return { linked, total };
+			}),
 	);
+
+	bankAccountRoutes(app, ctx);
+	paymentChangeRoutes(app, ctx);
 }

@@ -1,3 +1,51 @@
-export const settings = {};
+import { z } from 'zod';
+import { DECLINE_REASONS } from '../../domain/contracts/states.js';
 
-export const connect = () => ({});
+export const settings = {
+	BANK_URL: z.url({ protocol: /^https?$/ }),
+	BANK_API_KEY: z.string(),
+	// Shorter than the app's own 15 seconds, so that the customer hears "checking" from us.
+	BANK_TIMEOUT_MS: z.coerce.number().int().positive().default(6000),
+};
+
+const holderReply = z.object({ result: z.enum(['match', 'mismatch', 'notFound']) });
+const transferReply = z.discriminatedUnion('status', [
+	z.object({ status: z.literal('done') }),
+	z.object({ status: z.literal('declined'), reason: z.enum(DECLINE_REASONS).catch('refused') }),
+]);
+
+/** Each call throws unless the bank gave a clear answer, and a throw says nothing of whether money moved. */
+export function connect({ BANK_URL, BANK_API_KEY, BANK_TIMEOUT_MS }) {
+	const call = (method, path, body) =>
+		fetch(`${BANK_URL.replace(/\/$/, '')}${path}`, {
+			method,
+			body: body && JSON.stringify(body),
+			headers: {
+				authorization: `Bearer ${BANK_API_KEY}`,
+				...(body && { 'content-type': 'application/json' }),
+			},
+			redirect: 'error',
+			signal: AbortSignal.timeout(BANK_TIMEOUT_MS),
+		});
+
+	async function read(response, schema) {
+		const text = await response.text();
+		if (!response.ok) throw Object.assign(new Error('The bank refused the call.'), { code: response.status });
+		return schema.parse(JSON.parse(text));
+	}
+
+	return {
+		checkHolder: async (account) =>
+			(await read(await call('POST', '/account-checks', account), holderReply)).result,
+		/** The bank acts once per reference, however often it is sent. */
+		transfer: async (reference, order) =>
+			read(await call('PUT', `/transfers/${reference}`, order), transferReply),
+		/** Null when the bank has never seen this reference. */
+		async findTransfer(reference) {
+			const response = await call('GET', `/transfers/${reference}`);
+			if (response.status !== 404) return read(response, transferReply);
+			await response.body?.cancel();
+			return null;
+		},
+	};
+}

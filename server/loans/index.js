@@ -1,1 +1,43 @@
-export {};
+import { loanSchema } from '../../domain/loans/schemas.js';
+import { once } from '../core/idempotency.js';
+import { findOwned } from '../core/ownership.js';
+import { pageQuery } from '../core/paging.js';
+import { idParams } from '../core/validation.js';
+import { loans, readLoan, requestLoan } from './loans.js';
+
+export const { staffRoutes } = loans;
+
+export const jobs = { 'reconcile-loans': { cron: '* * * * *', run: loans.reconcile } };
+
+export function routes(app, ctx) {
+	const ownContract = ({ userId, params }) => findOwned(ctx.db, 'contracts', params.id, userId);
+
+	app.get(
+		'/contracts/:id/loan',
+		{ schema: { summary: "Read a policy loan's headroom, rate, balance and interest", params: idParams } },
+		async (request) => readLoan(ctx, ctx.db, await ownContract(request)),
+	);
+
+	app.get(
+		'/contracts/:id/loans',
+		{ schema: { summary: 'List draws and repayments', params: idParams, querystring: pageQuery } },
+		async (request) => loans.history(ctx.db, (await ownContract(request)).id, request.query),
+	);
+
+	app.post(
+		'/contracts/:id/loans',
+		{
+			config: { reauth: true },
+			schema: {
+				summary: 'Draw or repay; the state is done, failed or pending',
+				params: idParams,
+				body: loanSchema,
+			},
+		},
+		async (request, reply) => {
+			const id = await once(ctx, request, (tx) => requestLoan(ctx, tx, request));
+			reply.code(201);
+			return loans.send(ctx, id);
+		},
+	);
+}

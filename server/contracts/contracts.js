@@ -1,0 +1,78 @@
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { contractStatus } from '../../domain/contracts/states.js';
+import { nextInstalment } from '../../domain/premiums/schedule.js';
+import { notFound } from '../core/errors.js';
+import { moveState } from '../core/history.js';
+import { announceChange } from '../notifications/notify.js';
+
+/** Whatever changes a contract's money takes this lock first, so such changes take turns. */
+export const lockContract = (tx, id) =>
+	tx.selectFrom('contracts').selectAll().where('id', '=', id).forNoKeyUpdate().executeTakeFirstOrThrow();
+
+export const updateContract = (tx, id, values) =>
+	tx.updateTable('contracts').set(values).where('id', '=', id).execute();
+
+export async function changeStatus(ctx, tx, id, to, { endedOn = ctx.today(), staffId } = {}) {
+	// A contract that lapsed and is then terminated keeps the day on which its cover stopped.
+	const set = {
+		endedOn: to === 'lapsed' || to === 'terminated' ? sql`coalesce(ended_on, ${endedOn})` : null,
+	};
+	const move = { machine: contractStatus, table: 'contracts', column: 'status', id, to, set, staffId };
+	const contract = await moveState(ctx, tx, move);
+	if (contract.userId)
+		announceChange(ctx, tx, contract.userId, ['contracts', 'premiums', 'loans', 'coverage']);
+	return contract;
+}
+
+/** For a query on `contracts`: the first billed instalment that is still to fall due, as JSON. */
+export const billedUpcoming = (today) => sql`(
+	select json_build_object('dueDate', due_date, 'amount', amount) from instalments
+	where contract_id = contracts.id and state <> 'paid' and due_date >= ${today} order by month limit 1
+)`;
+
+/** The next premium that will fall due. Overdue ones are reported apart. */
+export function upcomingPremium({ upcoming, ...contract }) {
+	const next = contract.status === 'active' ? (upcoming ?? nextInstalment(contract)) : null;
+	return { nextDueDate: next?.dueDate ?? null, nextPremium: next?.amount ?? null };
+}
+
+export const selectContracts = (ctx) =>
+	ctx.db
+		.selectFrom('contracts')
+		.selectAll()
+		.select((eb) => [
+			jsonArrayFrom(
+				eb
+					.selectFrom('contractInsureds')
+					.innerJoin('persons', 'persons.id', 'personId')
+					.select(['persons.id', 'persons.name'])
+					.whereRef('contractId', '=', 'contracts.id')
+					.orderBy('persons.birthDate'),
+			).as('insured'),
+			billedUpcoming(ctx.today()).as('upcoming'),
+			sql`(
+				select coalesce(sum(amount), 0) from instalments
+				where contract_id = contracts.id and state = 'unpaid' and due_date < ${ctx.today()}
+			)`.as('overdueAmount'),
+			sql`(select state from happy_calls where contract_id = contracts.id)`.as('happyCallState'),
+		]);
+
+export function presentContract(row) {
+	const { holderIdentityId, importDigest, upcoming, yearlyPremium, loanRateBp, ...contract } = row;
+	return { ...contract, ...upcomingPremium(row), loanRate: loanRateBp / 10_000 };
+}
+
+/** One contract with its coverages. `where` must hold the caller's right to it. */
+export async function readContract(ctx, where) {
+	const contract = await selectContracts(ctx)
+		.where((eb) => eb.and(where))
+		.executeTakeFirstOrThrow(notFound);
+	const coverages = await ctx.db
+		.selectFrom('contractCoverages')
+		.selectAll()
+		.where('contractId', '=', contract.id)
+		.orderBy('position')
+		.execute();
+	return { ...presentContract(contract), coverages };
+}

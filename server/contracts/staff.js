@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import { exactWon } from '../../domain/money.js';
+import { choiceField, dateField, lineField, wonField } from '../../domain/fields.js';
+import { Refusal, notFound } from '../core/errors.js';
+import { announceChange, notify } from '../notifications/notify.js';
+import { changeStatus, lockContract, readContract, updateContract } from './contracts.js';
+import { importBatchSchema, importLines } from './import/batch.js';
+import { MAX_BATCH_BYTES } from './import/limits.js';
+
+const config = { role: 'servicing' };
+const params = z.object({ policyNumber: lineField(40) });
+
+async function setStatus(ctx, tx, contract, { body, staff }) {
+	if (contract.status === 'pendingConfirmation') {
+		throw new Refusal(409, 'happy_call_open', 'This contract awaits its happy call. Resolve that instead.');
+	}
+	if (body.endedOn > ctx.today() || body.endedOn < contract.startDate) {
+		throw new Refusal(
+			422,
+			'invalid_end',
+			"The last day of cover must lie between the contract's start and today.",
+		);
+	}
+	await changeStatus(ctx, tx, contract.id, body.status, { endedOn: body.endedOn, staffId: staff.id });
+	if (!contract.userId) return;
+	const link = `/contracts/${contract.id}`;
+	await notify(ctx, tx, contract.userId, { kind: 'service', area: 'contracts', event: body.status, link });
+}
+
+async function setLoanLimit(ctx, tx, contract, { body }) {
+	const { reserved } = await tx
+		.selectFrom('loans')
+		.select((eb) => eb.fn.sum('amount').as('reserved'))
+		.where((eb) => eb.and({ contractId: contract.id, kind: 'draw', state: 'pending' }))
+		.executeTakeFirstOrThrow();
+	const lent = contract.loanBalance + (reserved ?? 0);
+	if (body.limit < lent) {
+		throw new Refusal(
+			422,
+			'below_balance',
+			`The limit cannot be below the ${exactWon(lent, 'en')} already lent.`,
+		);
+	}
+	await updateContract(tx, contract.id, { loanAvailable: body.limit - lent });
+	if (contract.userId) announceChange(ctx, tx, contract.userId, ['contracts', 'loans']);
+}
+
+export function staffRoutes(app, ctx) {
+	const changeBy = (change) => async (request) => {
+		const { id } = await ctx.db
+			.selectFrom('contracts')
+			.select('id')
+			.where('policyNumber', '=', request.params.policyNumber)
+			.executeTakeFirstOrThrow(notFound);
+		await ctx.transact(async (tx) => change(ctx, tx, await lockContract(tx, id), request));
+		return readContract(ctx, { id });
+	};
+
+	app.get('/contracts/:policyNumber', { config, schema: { summary: 'Read a contract', params } }, (request) =>
+		readContract(ctx, request.params),
+	);
+
+	const statusBody = z.object({
+		status: choiceField(['active', 'lapsed', 'terminated']),
+		endedOn: dateField.optional(),
+	});
+	app.put(
+		'/contracts/:policyNumber/status',
+		{ config, schema: { summary: 'Lapse, reinstate or terminate a contract', params, body: statusBody } },
+		changeBy(setStatus),
+	);
+
+	app.put(
+		'/contracts/:policyNumber/loan-limit',
+		{
+			config,
+			schema: {
+				summary: 'Set how much a contract may lend in all',
+				params,
+				body: z.object({ limit: wonField }),
+			},
+		},
+		changeBy(setLoanLimit),
+	);
+
+	app.post(
+		'/imports',
+		{
+			config,
+			bodyLimit: MAX_BATCH_BYTES,
+			schema: { summary: 'Import one batch of lines of a customer file', body: importBatchSchema },
+		},
+		({ body }) => importLines(ctx, body),
+	);
+}

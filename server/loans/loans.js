@@ -1,0 +1,82 @@
+import { seoulDate } from '../../domain/dates.js';
+import { amountProblem, interestOwed, loanBlock, loanStates } from '../../domain/loans/rules.js';
+import { requireVerifiedAccount } from '../contracts/bank-accounts.js';
+import { updateContract } from '../contracts/contracts.js';
+import { refuseOn, requireSameFigures } from '../contracts/refusals.js';
+import { defineTransfers } from '../contracts/transfers.js';
+import { findOwned } from '../core/ownership.js';
+
+async function settle(ctx, tx, contract, { id, kind, state, amount, createdAt }) {
+	const { loanAvailable, loanBalance } = contract;
+	if (state === 'failed') {
+		if (kind === 'draw') await updateContract(tx, contract.id, { loanAvailable: loanAvailable + amount });
+		return;
+	}
+	// The customer pays no interest for the time in which the bank's answer was unknown.
+	const valueDate = kind === 'draw' ? ctx.today() : seoulDate(createdAt);
+	await tx.updateTable('loans').set({ valueDate }).where('id', '=', id).execute();
+	const moved =
+		kind === 'draw'
+			? { loanBalance: loanBalance + amount }
+			: { loanBalance: loanBalance - amount, loanAvailable: loanAvailable + amount };
+	await updateContract(tx, contract.id, moved);
+}
+
+export const loans = defineTransfers({
+	area: 'loans',
+	table: 'loans',
+	machine: loanStates,
+	columns: ['kind', 'interest', 'valueDate'],
+	order: ({ kind, amount, interest }) => ({
+		direction: kind === 'draw' ? 'credit' : 'debit',
+		amount: amount + interest,
+	}),
+	settle,
+	notification: ({ kind, state, amount, interest, contractId }) => ({
+		event: `${kind}_${state}`,
+		params: { amountWon: amount + interest },
+		link: `/loans?contractId=${contractId}`,
+	}),
+});
+
+/** Where a contract's loan stands today. */
+export async function readLoan(ctx, db, contract) {
+	const { id: contractId, status, endDate, loanAvailable, loanBalance, loanRateBp } = contract;
+	const entries = await db
+		.selectFrom('loans')
+		.select(['kind', 'state', 'amount', 'interest', 'valueDate'])
+		.where('contractId', '=', contractId)
+		.where('state', '<>', 'failed')
+		.execute();
+	const pending = entries.filter(({ state }) => state === 'pending');
+	return {
+		contractId,
+		status,
+		endDate,
+		loanAvailable,
+		loanBalance,
+		loanRate: loanRateBp / 10_000,
+		loanRateBp,
+		interest: interestOwed(
+			entries.filter(({ state }) => state === 'done'),
+			loanRateBp,
+			ctx.today(),
+		),
+		asOf: ctx.today(),
+		drawPending: pending.some(({ kind }) => kind === 'draw'),
+		repaymentPending: pending.some(({ kind }) => kind === 'repay'),
+	};
+}
+
+export async function requestLoan(ctx, tx, { userId, params, body }) {
+	const { kind, amount, bankAccountId } = body;
+	const contract = await findOwned(tx, 'contracts', params.id, userId, { lock: true });
+	const loan = await readLoan(ctx, tx, contract);
+	const { loanAvailable, loanBalance } = loan;
+	refuseOn(loanBlock(kind, loan) ?? amountProblem(kind, amount, loan), { loanAvailable, loanBalance });
+	const interest = kind === 'repay' ? loan.interest : 0;
+	requireSameFigures(body, { interest });
+	await requireVerifiedAccount(tx, bankAccountId, userId);
+	if (kind === 'draw') await updateContract(tx, contract.id, { loanAvailable: loanAvailable - amount });
+	return loans.open(ctx, tx, contract, { kind, amount, interest, bankAccountId });
+}

@@ -1,0 +1,63 @@
+import { paymentBlock, paymentStates, selectionProblem, totalOf } from '../../domain/premiums/rules.js';
+import { requireVerifiedAccount } from '../contracts/bank-accounts.js';
+import { changeStatus } from '../contracts/contracts.js';
+import { refuseOn, requireSameFigures } from '../contracts/refusals.js';
+import { defineTransfers } from '../contracts/transfers.js';
+import { findOwned } from '../core/ownership.js';
+
+/** Oldest first. */
+export const openInstalments = (db, contractId) =>
+	db
+		.selectFrom('instalments')
+		.select(['id', 'month', 'months', 'dueDate', 'amount', 'state', 'debitAccountId'])
+		.where('contractId', '=', contractId)
+		.where('state', '<>', 'paid')
+		.orderBy('month')
+		.execute();
+
+const updateMonths = (tx, contractId, months, values) =>
+	tx
+		.updateTable('instalments')
+		.set(values)
+		.where('contractId', '=', contractId)
+		.where('month', 'in', months)
+		.execute();
+
+async function settle(ctx, tx, contract, { state, months, createdAt }) {
+	if (state === 'failed') return updateMonths(tx, contract.id, months, { state: 'unpaid' });
+	await updateMonths(tx, contract.id, months, { state: 'paid', paidAt: createdAt, debitAccountId: null });
+	const wasLast = contract.status === 'active' && !contract.nextBillMonth;
+	if (wasLast && (await openInstalments(tx, contract.id)).length === 0)
+		await changeStatus(ctx, tx, contract.id, 'paidUp');
+}
+
+export const payments = defineTransfers({
+	area: 'premiums',
+	table: 'payments',
+	machine: paymentStates,
+	columns: ['months', 'automatic'],
+	order: ({ amount }) => ({ direction: 'debit', amount }),
+	settle,
+	notification: ({ state, amount, contractId }) => ({
+		event: state,
+		params: { amountWon: amount },
+		link: `/premiums?contractId=${contractId}`,
+	}),
+});
+
+/** Holds the instalments of a locked contract for one debit, and gives the payment's id. */
+export async function openPayment(ctx, tx, contract, instalments, { bankAccountId, automatic }) {
+	const months = instalments.map(({ month }) => month);
+	await updateMonths(tx, contract.id, months, { state: 'pending' });
+	return payments.open(ctx, tx, contract, { months, amount: totalOf(instalments), bankAccountId, automatic });
+}
+
+export async function requestPayment(ctx, tx, { userId, params, body }) {
+	const contract = await findOwned(tx, 'contracts', params.id, userId, { lock: true });
+	const open = await openInstalments(tx, contract.id);
+	refuseOn(paymentBlock(contract, open) ?? selectionProblem(open, body.months));
+	const picked = open.filter(({ month }) => body.months.includes(month));
+	requireSameFigures(body, { amount: totalOf(picked) });
+	const account = await requireVerifiedAccount(tx, body.bankAccountId, userId);
+	return openPayment(ctx, tx, contract, picked, { bankAccountId: account.id, automatic: false });
+}
