@@ -1,23 +1,38 @@
-import { verify } from '@node-rs/argon2';
 import { z } from 'zod';
-import { Refusal } from '../core/errors.js';
-import { openSession } from './sessions.js';
+import { IDLE_LIMIT_MS } from '../../domain/account/session-rules.js';
+import { DAY_MS, HOUR_MS } from '../../domain/dates.js';
+import { deviceRoutes } from './devices.js';
+import { enrolmentRoutes } from './enrolment.js';
+import { profileRoutes } from './profile.js';
+import { endSessions } from './sessions.js';
+import { signInRoutes } from './sign-in.js';
+import { sendQueuedSms } from './sms.js';
+
+export { sockets } from './sockets.js';
+
+// Per network address. They are generous because a mobile carrier puts many customers behind one.
+export const settings = {
+	SIGN_INS_PER_MINUTE: z.coerce.number().int().positive().default(300),
+	CODES_PER_HOUR: z.coerce.number().int().positive().default(100),
+};
 
 export function routes(app, ctx) {
-	const body = z.object({ loginId: z.string().max(100), password: z.string().max(200) });
-	app.post(
-		'/auth/login',
-		{ config: { access: 'public' }, schema: { summary: 'Sign in', body } },
-		async (request) => {
-			const user = await ctx.db
-				.selectFrom('users')
-				.selectAll()
-				.where('loginId', '=', request.body.loginId)
-				.executeTakeFirst();
-			if (!user || !(await verify(user.passwordHash, request.body.password))) {
-				throw new Refusal(401, 'wrong_credentials', 'The login ID or password is wrong.');
-			}
-			return openSession(ctx, ctx.db, user.id);
-		},
-	);
+	signInRoutes(app, ctx);
+	enrolmentRoutes(app, ctx);
+	profileRoutes(app, ctx);
+	deviceRoutes(app, ctx);
 }
+
+/** Each of these has stopped working already. This only frees its row. */
+async function dropExpired(ctx) {
+	const ago = (milliseconds) => new Date(ctx.now() - milliseconds);
+	await endSessions(ctx, ctx.db, (eb) => eb('activeAt', '<', ago(IDLE_LIMIT_MS)));
+	await ctx.db.deleteFrom('devices').where('expiresAt', '<', ctx.now()).execute();
+	await ctx.db.deleteFrom('identityChecks').where('createdAt', '<', ago(HOUR_MS)).execute();
+	await ctx.db.deleteFrom('failedSignIns').where('failedAt', '<', ago(DAY_MS)).execute();
+}
+
+export const jobs = {
+	'send-sms': { run: sendQueuedSms },
+	'drop-expired-sign-ins': { cron: '*/5 * * * *', run: dropExpired },
+};

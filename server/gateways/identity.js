@@ -1,3 +1,50 @@
-export const settings = {};
+import { z } from 'zod';
+import { Refusal } from '../core/errors.js';
 
-export const connect = () => ({});
+const TIMEOUT_MS = 8000;
+
+export const settings = {
+	IDENTITY_URL: z.url({ protocol: /^https?$/ }),
+	IDENTITY_API_KEY: z.string(),
+};
+
+const subscriberReply = z.discriminatedUnion('match', [
+	z.object({
+		match: z.literal(true),
+		identityId: z.string().min(1).max(200),
+		sex: z.enum(['female', 'male']),
+	}),
+	z.object({ match: z.literal(false) }),
+]);
+
+/** The identity and SMS provider. docs/gateways/identity.md describes its protocol. */
+export function connect({ IDENTITY_URL, IDENTITY_API_KEY }) {
+	async function post(path, body, replySchema) {
+		try {
+			const response = await fetch(`${IDENTITY_URL.replace(/\/$/, '')}${path}`, {
+				method: 'POST',
+				headers: { authorization: `Bearer ${IDENTITY_API_KEY}`, 'content-type': 'application/json' },
+				body: JSON.stringify(body),
+				redirect: 'error',
+				signal: AbortSignal.timeout(TIMEOUT_MS),
+			});
+			const reply = await response.json();
+			if (response.ok) return replySchema.parse(reply);
+		} catch {
+			// No reply and an unreadable reply end like a refusal, below.
+		}
+		const message = 'The identity service is not answering. Try again in a few minutes.';
+		throw new Refusal(503, 'identity_unavailable', message);
+	}
+
+	return {
+		/** `{ identityId, sex }` if the carrier has this number under this name and birth date, else null. */
+		async findSubscriber({ name, birthDate, mobile, expectedIdentityId }) {
+			const details = { name, birthDate, mobile, expectedIdentityId };
+			const { match, ...subscriber } = await post('/v1/subscribers/lookup', details, subscriberReply);
+			return match ? subscriber : null;
+		},
+		/** The provider sends one message per `reference`, so a repeat is safe. */
+		sendSms: ({ reference, to, text }) => post('/v1/messages', { reference, to, text }, z.unknown()),
+	};
+}
