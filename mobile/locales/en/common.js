@@ -1,4 +1,5 @@
 export default {
+	language: 'en',
 	appName: 'Insurance Claims',
 	tabs: { index: 'Home', coverage: 'Coverage', claims: 'Claims', health: 'Health', more: 'More' },
 	back: 'Back',
@@ -20,7 +21,7 @@ export default {
 	loadFailed: 'We could not load this',
 	refreshFailed: 'We could not refresh this. You are seeing what was loaded earlier.',
 	moreFailed: 'We could not load the rest.',
-	imageFailed: 'The image did not load. Try again',
+	imageFailed: '{{label}} (could not be loaded)',
 	checkFields: 'Check the marked fields.',
 	showPassword: 'Show password',
 	hidePassword: 'Hide password',

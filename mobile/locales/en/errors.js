@@ -16,4 +16,10 @@ export default {
 	invalid_amount: 'Enter an amount in whole won, such as 500,000.',
 	amount_too_large: 'This amount is too large.',
 	not_found: 'We could not find this. It may have been deleted.',
+	invalid_input: 'Something you entered was not accepted. Please check it.',
+	invalid_state: 'This has changed since you opened it. Please check it again.',
+	consent_required: 'This needs your consent first.',
+	rate_limited: 'Too many tries. Please wait a little and try again.',
+	too_large: 'This file is too large. The limit is 10 MB.',
+	unsupported_type: 'This kind of file cannot be sent.',
 };

@@ -1,4 +1,5 @@
 export default {
+	language: 'ko',
 	appName: '내 보험',
 	tabs: { index: '홈', coverage: '보장', claims: '청구', health: '건강', more: '전체' },
 	back: '뒤로',
@@ -20,7 +21,7 @@ export default {
 	loadFailed: '정보를 불러오지 못했습니다',
 	refreshFailed: '새로 고치지 못해 이전에 불러온 정보를 보여 드립니다.',
 	moreFailed: '나머지 내역을 불러오지 못했습니다.',
-	imageFailed: '이미지를 불러오지 못했습니다. 다시 시도',
+	imageFailed: '{{label}} (불러오지 못함)',
 	checkFields: '표시된 항목을 확인해 주세요.',
 	showPassword: '비밀번호 보기',
 	hidePassword: '비밀번호 숨기기',

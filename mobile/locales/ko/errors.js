@@ -15,4 +15,10 @@ export default {
 	invalid_amount: '금액을 500,000 또는 50만처럼 입력해 주세요.',
 	amount_too_large: '금액이 너무 큽니다.',
 	not_found: '찾으시는 내용이 없습니다. 삭제되었을 수 있습니다.',
+	invalid_input: '입력하신 내용에 올바르지 않은 항목이 있습니다. 확인해 주세요.',
+	invalid_state: '그 사이 처리 상태가 바뀌었습니다. 다시 확인해 주세요.',
+	consent_required: '먼저 동의해 주셔야 이용하실 수 있습니다.',
+	rate_limited: '요청이 너무 많습니다. 잠시 후 다시 시도해 주세요.',
+	too_large: '파일이 너무 큽니다. 10MB까지 보내실 수 있습니다.',
+	unsupported_type: '보낼 수 없는 형식의 파일입니다.',
 };

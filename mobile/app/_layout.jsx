@@ -1,0 +1,43 @@
+import '../global.css';
+import { SplashScreen } from 'expo-router';
+import { useEffect } from 'react';
+import { SessionOverlays } from '@/components/account/SessionOverlays';
+import { backgroundPart } from '@/components/shell/lazy';
+import { Prefetcher } from '@/components/shell/Prefetcher';
+import { RootStack } from '@/components/shell/RootStack';
+import { DataProviders } from '@/context/DataProviders';
+import { ThemeProvider } from '@/context/ThemeProvider';
+import { startCrashReports } from '@/device/crashReports';
+import { useSession } from '@/hooks/useSession';
+
+export { RootCrashScreen as ErrorBoundary } from '@/components/shell/ScreenBoundary';
+
+startCrashReports();
+SplashScreen.preventAutoHideAsync();
+
+const Overlays = backgroundPart('shell', 'Overlays');
+
+// Nothing is drawn until the stored display choices and session are known, so nothing flashes.
+function App() {
+	const ready = useSession().status !== 'loading';
+	useEffect(() => {
+		if (ready) SplashScreen.hideAsync();
+	}, [ready]);
+	if (!ready) return null;
+	return (
+		<ThemeProvider>
+			<RootStack />
+			<SessionOverlays />
+			<Overlays />
+			<Prefetcher />
+		</ThemeProvider>
+	);
+}
+
+export default function RootLayout() {
+	return (
+		<DataProviders>
+			<App />
+		</DataProviders>
+	);
+}

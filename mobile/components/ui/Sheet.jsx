@@ -1,0 +1,86 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+	AccessibilityInfo,
+	Animated,
+	Easing,
+	KeyboardAvoidingView,
+	Platform,
+	ScrollView,
+	View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSession } from '@/hooks/useSession';
+import { cn } from '@/lib/cn';
+import { confirmDiscard } from './confirm';
+import { IconButton } from './IconButton';
+import { Layer } from './Layer';
+import { Text } from './Text';
+
+const SLIDE_DISTANCE = 320;
+const SLIDE_MS = 220;
+
+function SlideUp({ children }) {
+	const [offset] = useState(() => new Animated.Value(SLIDE_DISTANCE));
+	useEffect(() => {
+		AccessibilityInfo.isReduceMotionEnabled().then((reduced) =>
+			Animated.timing(offset, {
+				toValue: 0,
+				duration: reduced ? 0 : SLIDE_MS,
+				easing: Easing.out(Easing.cubic),
+				useNativeDriver: Platform.OS !== 'web',
+			}).start(),
+		);
+		return () => offset.stopAnimation();
+	}, [offset]);
+	return (
+		<Animated.View style={{ flexShrink: 1, transform: [{ translateY: offset }] }}>{children}</Animated.View>
+	);
+}
+
+function OpenSheet({ title, onClose, dirty, footer, className, children }) {
+	const { t } = useTranslation();
+	const insets = useSafeAreaInsets();
+
+	async function close() {
+		if (!dirty || (await confirmDiscard())) onClose();
+	}
+
+	return (
+		<Layer label={title} onDismiss={close}>
+			<KeyboardAvoidingView behavior="padding" className="flex-1">
+				<View
+					aria-hidden
+					className="grow"
+					style={{ minHeight: insets.top + 16 }}
+					onStartShouldSetResponder={() => true}
+					onResponderRelease={close}
+				/>
+				<SlideUp>
+					<View
+						className="w-full max-w-column shrink self-center rounded-t-2xl border border-b-0 border-border bg-background"
+						style={{ paddingBottom: insets.bottom }}
+					>
+						<View className="flex-row items-center px-2 pb-1 pt-2">
+							<IconButton icon={X} label={t('close')} onPress={close} />
+							<Text variant="title" level={2} maxScale={1.5} className="mr-11 flex-1 text-center">
+								{title}
+							</Text>
+						</View>
+						<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+							<View className={cn('gap-4 px-5 pb-5 pt-2', className)}>{children}</View>
+						</ScrollView>
+						{footer ? <View className="gap-2 border-t border-border px-5 py-3">{footer}</View> : null}
+					</View>
+				</SlideUp>
+			</KeyboardAvoidingView>
+		</Layer>
+	);
+}
+
+/** The slide-up sheet. While `dirty`, closing it asks first. It is hidden while the app is locked. */
+export function Sheet({ open = true, ...props }) {
+	const { status } = useSession();
+	return open && status !== 'locked' ? <OpenSheet {...props} /> : null;
+}

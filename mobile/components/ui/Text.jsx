@@ -1,0 +1,48 @@
+import { createContext, use } from 'react';
+import { Text as NativeText } from 'react-native';
+import { TONES } from '@/constants/tones';
+import { useTheme } from '@/hooks/useTheme';
+import { cn } from '@/lib/cn';
+
+const VARIANTS = {
+	hero: { size: 26, line: 34, weight: 'font-bold' },
+	title: { size: 18, line: 25, weight: 'font-semibold' },
+	heading: { size: 16, line: 22, weight: 'font-semibold' },
+	body: { size: 16, line: 22 },
+	label: { size: 14, line: 20 },
+	caption: { size: 12, line: 16 },
+};
+
+const InsideText = createContext(false);
+
+/** The size of a variant at the customer's text scale, for inputs, charts and other libraries' text. */
+export function useTextStyle(variant = 'body', maxScale = Infinity) {
+	const scale = Math.min(useTheme().textScale, maxScale);
+	const { size, line } = VARIANTS[variant];
+	return { fontSize: size * scale, lineHeight: Math.round(line * scale) };
+}
+
+/** All text. Inside another Text it inherits what it does not set. `level` makes it a heading. */
+export function Text({ variant, tone, level, maxScale, className, style, children, ...props }) {
+	const nested = use(InsideText);
+	const size = useTextStyle(variant, maxScale);
+	return (
+		<NativeText
+			// The system's scale is already part of ours, where it is capped.
+			allowFontScaling={false}
+			lineBreakStrategyIOS="hangul-word"
+			role={level ? 'heading' : undefined}
+			aria-level={level}
+			className={cn(
+				'max-w-full',
+				VARIANTS[variant]?.weight,
+				(tone || !nested) && TONES[tone ?? 'default'].text,
+				className,
+			)}
+			style={nested && !variant ? style : [size, style]}
+			{...props}
+		>
+			<InsideText value>{children}</InsideText>
+		</NativeText>
+	);
+}

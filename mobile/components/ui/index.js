@@ -1,0 +1,21 @@
+// The light part of the kit, which Home may use. Forms, sheets, lists and images are imported apart.
+export { Badge } from './Badge';
+export { Banner } from './Banner';
+export { Button } from './Button';
+export { Chip, ChipGroup } from './Chip';
+export { Checkbox, ChoiceList } from './Choice';
+export { confirm } from './confirm';
+export { ErrorBoundary } from './ErrorBoundary';
+export { Icon } from './Icon';
+export { IconButton } from './IconButton';
+export { ProgressBar, Segments, Steps } from './Progress';
+export { Fact, Row } from './Row';
+export { goBack, Screen } from './Screen';
+export { Spinner } from './Spinner';
+export { EmptyState, ErrorState, QueryView, Skeleton } from './States';
+export { Text, useTextStyle } from './Text';
+export { Timeline } from './Timeline';
+export { toast } from './toast';
+export { Toggle } from './Toggle';
+export { Touchable } from './Touchable';
+export { Card, Divider, Widget } from './Widget';

@@ -1,0 +1,53 @@
+import { useLocales } from 'expo-localization';
+import { DefaultTheme, ThemeProvider as NavigationTheme } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { vars } from 'nativewind';
+import { createContext, useLayoutEffect } from 'react';
+import { useColorScheme, useWindowDimensions, View } from 'react-native';
+import { cssVariables, PALETTES } from '@/constants/palette';
+import { applyAppearance } from '@/device/appearance';
+import { useDisplay } from '@/hooks/useDisplay';
+import { i18n } from '@/lib/i18n';
+import { isLargeScale, textScaleFor } from '@/lib/textScale';
+
+export const ThemeContext = createContext({
+	scheme: 'dark',
+	colours: PALETTES.dark,
+	textScale: 1,
+	isLarge: false,
+});
+
+const navigationTheme = (scheme, { link, background, foreground, border, danger }) => ({
+	...DefaultTheme,
+	dark: scheme === 'dark',
+	colors: { primary: link, background, card: background, text: foreground, border, notification: danger },
+});
+
+/** Turns the display choices and the device's own settings into colours, text size and language. */
+export function ThemeProvider({ children }) {
+	const display = useDisplay();
+	const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
+	const systemLanguage = useLocales()[0].languageCode === 'ko' ? 'ko' : 'en';
+	const { fontScale } = useWindowDimensions();
+
+	const scheme = display.theme === 'system' ? systemScheme : display.theme;
+	const language = display.language === 'system' ? systemLanguage : display.language;
+	const textScale = textScaleFor({ largeText: display.largeText, systemScale: fontScale });
+	const colours = PALETTES[scheme];
+
+	useLayoutEffect(() => {
+		if (i18n.language !== language) i18n.changeLanguage(language);
+		applyAppearance({ theme: display.theme, scheme, language });
+	}, [display.theme, scheme, language]);
+
+	return (
+		<ThemeContext value={{ scheme, colours, textScale, isLarge: isLargeScale(textScale) }}>
+			<NavigationTheme value={navigationTheme(scheme, colours)}>
+				<View className="flex-1 bg-background" style={vars(cssVariables(colours))}>
+					{children}
+				</View>
+				<StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
+			</NavigationTheme>
+		</ThemeContext>
+	);
+}

@@ -1,0 +1,40 @@
+const { readdirSync } = require('node:fs');
+
+// Each area fakes its own devices in testing/<area>Fakes.js.
+const fakes = readdirSync(`${__dirname}/testing`)
+	.filter((file) => file.endsWith('Fakes.js'))
+	.map((file) => `<rootDir>/testing/${file}`);
+
+const SHIPPED_AS_SOURCE =
+	'react-native|@react-native|expo|@expo|standard-navigation|@rn-primitives|nativewind|lucide-react-native|@shopify|gifted-charts-core|@bugsnag/expo';
+
+function project(platform) {
+	const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+	const { '\\.[jt]sx?$': babel, ...assets } = preset.transform;
+	return {
+		...preset,
+		testMatch: ['<rootDir>/**/*.test.{js,jsx}'],
+		resolver: '<rootDir>/testing/resolver.js',
+		transform: {
+			...assets,
+			'\\.(mjs|[jt]sx?)$': [
+				'babel-jest',
+				// Compiled as the app is, so that the tests meet the compiler's memoising too.
+				{ caller: { ...babel[1].caller, supportsReactCompiler: true }, plugins: ['dynamic-import-node'] },
+			],
+		},
+		transformIgnorePatterns: [
+			`/node_modules/(?!${SHIPPED_AS_SOURCE})`,
+			...preset.transformIgnorePatterns.slice(1),
+		],
+		moduleNameMapper: {
+			'\\.css$': '<rootDir>/testing/noStyles.js',
+			'^@/(.*)$': '<rootDir>/$1',
+			...preset.moduleNameMapper,
+		},
+		setupFiles: ['<rootDir>/testing/nodeGlobals.js', ...preset.setupFiles, ...fakes],
+		setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+	};
+}
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 90_000 };

@@ -1,0 +1,90 @@
+// Exports the web app to server/web/, with a .br and a .gz beside each text file.
+//   --if-stale  does nothing when the sources are those of the last build
+//   --quick     compresses less, for trying a change
+import { createHash } from 'node:crypto';
+import {
+	existsSync,
+	mkdirSync,
+	mkdtempSync,
+	readdirSync,
+	readFileSync,
+	renameSync,
+	rmSync,
+	writeFileSync,
+} from 'node:fs';
+import { join, relative } from 'node:path';
+import { parseArgs, promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+import { expoExport, MOBILE, ROOT } from './expo-export.js';
+
+const WEB = join(ROOT, 'server/web');
+const STAMP = '.sources';
+const NOT_SOURCE = /^(node_modules|testing|dist.*|android|ios|\.expo)$|\.test\.jsx?$/;
+
+function filesIn(folder, skipped = /^$/) {
+	return readdirSync(folder, { withFileTypes: true })
+		.filter(({ name }) => !skipped.test(name))
+		.flatMap((entry) =>
+			entry.isDirectory() ? filesIn(join(folder, entry.name), skipped) : join(folder, entry.name),
+		);
+}
+
+// By content, because a checkout or a rebase changes the times of files that stay the same.
+function hashSources() {
+	const hash = createHash('sha256');
+	const sources = [MOBILE, join(ROOT, 'domain')].flatMap((folder) => filesIn(folder, NOT_SOURCE));
+	for (const file of [...sources, join(ROOT, 'package-lock.json'), import.meta.filename].sort()) {
+		hash.update(relative(ROOT, file)).update(readFileSync(file));
+	}
+	return hash.digest('hex');
+}
+
+async function compress(file, quality) {
+	const bytes = readFileSync(file);
+	const params = { [constants.BROTLI_PARAM_QUALITY]: quality };
+	const [br, gz] = await Promise.all([
+		promisify(brotliCompress)(bytes, { params }),
+		promisify(gzip)(bytes, { level: 9 }),
+	]);
+	writeFileSync(`${file}.br`, br);
+	writeFileSync(`${file}.gz`, gz);
+}
+
+function firstLoadKilobytes(folder) {
+	const page = readFileSync(join(folder, 'index.html'), 'utf8');
+	const scripts = [...page.matchAll(/<script src="([^"]+)"/g)].map(([, path]) => path);
+	if (scripts.some((path) => path.includes('__common'))) {
+		console.warn('Two import() calls share code, which now loads before Home. See docs/app.md.');
+	}
+	const bytes = scripts.reduce((sum, path) => sum + readFileSync(join(folder, `${path}.br`)).length, 0);
+	return Math.round(bytes / 1000);
+}
+
+const { values: options } = parseArgs({
+	options: { 'if-stale': { type: 'boolean' }, quick: { type: 'boolean' } },
+});
+const stamp = `${hashSources()}${options.quick ? ' quick' : ''}`;
+const built = existsSync(join(WEB, STAMP)) ? readFileSync(join(WEB, STAMP), 'utf8') : null;
+if (options['if-stale'] && (built === stamp || `${built} quick` === stamp)) process.exit();
+
+console.log('Building the web app. The first build takes a minute or two.');
+// Built aside and renamed, so that a failed build or a running server never meets half an app.
+mkdirSync(join(MOBILE, '.expo'), { recursive: true });
+const workFolder = mkdtempSync(join(MOBILE, '.expo/web-'));
+process.on('exit', () => rmSync(workFolder, { recursive: true, force: true }));
+process.on('SIGINT', () => process.exit(130));
+const fresh = join(workFolder, 'new');
+
+expoExport(['--platform', 'web', '--output-dir', fresh]);
+rmSync(join(fresh, 'metadata.json'));
+const texts = filesIn(fresh).filter((file) => /\.(html|js|css|svg|ico)$/.test(file));
+await Promise.all(texts.map((file) => compress(file, options.quick ? 4 : constants.BROTLI_MAX_QUALITY)));
+writeFileSync(join(fresh, STAMP), stamp);
+
+if (existsSync(WEB)) renameSync(WEB, join(workFolder, 'old'));
+renameSync(fresh, WEB);
+console.log(
+	options.quick
+		? 'Built server/web.'
+		: `Built server/web. Home loads ${firstLoadKilobytes(WEB)} kB of JavaScript.`,
+);
