@@ -6,7 +6,7 @@ const fakes = readdirSync(`${__dirname}/testing`)
 	.map((file) => `<rootDir>/testing/${file}`);
 
 const SHIPPED_AS_SOURCE =
-	'react-native|@react-native|expo|@expo|standard-navigation|@rn-primitives|nativewind|lucide-react-native|@shopify|gifted-charts-core|@bugsnag/expo';
+	'react-native|@react-native|expo|@expo|standard-navigation|@rn-primitives|nativewind|lucide-react-native|@shopify|immer|react-redux|gifted-charts-core|@bugsnag/expo';
 
 function project(platform) {
 	const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);

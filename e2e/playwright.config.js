@@ -1,0 +1,22 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumPath, PHONE } from './chromium.js';
+
+export default defineConfig({
+	testDir: '.',
+	outputDir: '../test-results/e2e',
+	fullyParallel: true,
+	forbidOnly: Boolean(process.env.CI),
+	workers: 2,
+	timeout: 120_000,
+	expect: { timeout: 20_000 },
+	reporter: 'list',
+	use: {
+		viewport: PHONE,
+		locale: 'en-GB',
+		timezoneId: 'Asia/Seoul',
+		actionTimeout: 20_000,
+		screenshot: 'only-on-failure',
+		contextOptions: { reducedMotion: 'reduce' },
+		launchOptions: { executablePath: chromiumPath() },
+	},
+});

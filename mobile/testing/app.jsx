@@ -1,0 +1,44 @@
+import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
+import { join } from 'node:path';
+import { signInWithPassword, startSession, stopSession } from '@/lib/session/lifecycle';
+import { session } from '@/lib/session/state';
+import { store } from '@/store';
+import { displayChanged } from '@/store/display';
+
+export { device } from './device';
+export { serverForTests } from './server';
+
+const routes = requireContext(join(__dirname, '../app'));
+
+/**
+ * Starts the real app at `path`. `as` signs that customer in first; without it the app starts from what
+ * the device holds. The other options are display choices: `language`, `theme` and `largeText`.
+ */
+export async function renderApp({ path = '/', as, ...display } = {}) {
+	await startSession();
+	store.dispatch(displayChanged(display));
+	if (as) await signInWithPassword({ loginId: as, password: 'demo-password' });
+	await stopSession();
+	render(<ExpoRoot context={routes} location={path} />);
+	await waitFor(() => expect(session.get().status).not.toBe('loading'));
+}
+
+/** Closes the app and opens it again, with only what it stored. */
+export async function restartApp(options) {
+	await act(async () => screen.unmount());
+	await stopSession();
+	await renderApp(options);
+}
+
+/** Presses the control with this name, in the topmost sheet if several match, once it can be pressed. */
+export async function tap(name, role = 'button') {
+	const control = await waitFor(() => screen.getAllByRole(role, { name, disabled: false }).at(-1));
+	await userEvent.press(control);
+}
+
+/** Replaces the text of the field with this label. */
+export async function fill(label, text) {
+	await userEvent.paste((await screen.findAllByLabelText(label)).at(-1), text);
+}

@@ -1,0 +1,1 @@
+// Stands in for stylesheets, which Metro compiles and Jest does not.

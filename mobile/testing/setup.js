@@ -1,0 +1,26 @@
+import { cleanup, configure } from '@testing-library/react-native';
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { resetShellFakes } from './device';
+import { resetDevice } from './phone';
+
+/** Reads a `{ uri }` part from the disk, as a phone's networking does. */
+globalThis.FormData = class extends globalThis.NodeFormData {
+	append(name, value, ...rest) {
+		if (!value?.uri) return super.append(name, value, ...rest);
+		const bytes = readFileSync(fileURLToPath(value.uri));
+		return super.append(name, new Blob([bytes], { type: value.type }), value.name);
+	}
+};
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// Replies of a real server arrive when they will, so they cannot be wrapped in act().
+const logError = console.error;
+console.error = (message, ...rest) => /not wrapped in act/.test(message) || logError(message, ...rest);
+
+afterEach(async () => {
+	cleanup();
+	await resetDevice();
+	resetShellFakes();
+});
