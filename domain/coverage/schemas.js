@@ -29,7 +29,7 @@ export const familyMemberSchema = (today) =>
 		name: lineField(40),
 		birthDate: dateField
 			.refine((date) => date >= EARLIEST_BIRTH_DATE, 'invalid_date')
-			.refine((date) => date <= today(), 'date_in_future'),
+			.refine((date) => date <= today(), 'birth_date_in_future'),
 		sex: choiceField(SEXES),
 		relation: choiceField(RELATIONS),
 	});

@@ -97,7 +97,7 @@ test('family members are added, changed and removed, within their rules', async 
 	assert.equal(child.birthDate, '2020-03-01');
 	assert.equal((await customer.post('/persons', CHILD)).body.code, 'person_exists');
 	const unborn = await customer.post('/persons', { ...CHILD, birthDate: '2099-01-01' });
-	assert.equal(unborn.body.fields[0].code, 'date_in_future');
+	assert.equal(unborn.body.fields[0].code, 'birth_date_in_future');
 	assert.equal((await customer.post('/persons', { ...CHILD, relation: 'self' })).status, 400);
 	assert.equal((await customer.ok.patch(`/persons/${child.id}`, { name: '최하나' })).name, '최하나');
 	assert.equal(
