@@ -37,19 +37,23 @@ export function upcomingPremium({ upcoming, ...contract }) {
 	return { nextDueDate: next?.dueDate ?? null, nextPremium: next?.amount ?? null };
 }
 
+/** For a query on `contracts`: selects `insured` as `[{ id, name }]`. */
+export const insuredOf = (eb) =>
+	jsonArrayFrom(
+		eb
+			.selectFrom('contractInsureds')
+			.innerJoin('persons', 'persons.id', 'personId')
+			.select(['persons.id', 'persons.name'])
+			.whereRef('contractId', '=', 'contracts.id')
+			.orderBy('persons.birthDate'),
+	).as('insured');
+
 export const selectContracts = (ctx) =>
 	ctx.db
 		.selectFrom('contracts')
 		.selectAll()
 		.select((eb) => [
-			jsonArrayFrom(
-				eb
-					.selectFrom('contractInsureds')
-					.innerJoin('persons', 'persons.id', 'personId')
-					.select(['persons.id', 'persons.name'])
-					.whereRef('contractId', '=', 'contracts.id')
-					.orderBy('persons.birthDate'),
-			).as('insured'),
+			insuredOf(eb),
 			billedUpcoming(ctx.today()).as('upcoming'),
 			sql`(
 				select coalesce(sum(amount), 0) from instalments

@@ -40,7 +40,8 @@ const instalment = z.strictObject({
 	months: orElse(whole(12).pipe(z.int().min(1)), null),
 	dueDate: orElse(dateField, null),
 	amount: orElse(positiveWon, null),
-	paidOn: optional(dateField).refine((date) => date !== undefined, 'give a date, or null while it is unpaid'),
+	// Required even when null: an instalment taken for unpaid by mistake would be charged again.
+	paidOn: dateField.nullable(),
 });
 
 const loan = z.strictObject({

@@ -1,0 +1,57 @@
+import { stat } from 'node:fs/promises';
+import { MultiBar } from 'cli-progress';
+import { printable } from '../../cli/output.js';
+import { UsageError } from '../../core/errors.js';
+import { readBatches } from './read-file.js';
+
+/** A dry run stores nothing, so the server cannot see that an earlier batch held the same policy. */
+function recallEarlierLines() {
+	const digests = new Map();
+	return ({ number, added }) => {
+		const [clash] =
+			added.find(([policy, digest]) => digests.has(policy) && digests.get(policy) !== digest) ?? [];
+		if (clash) return { number, problem: `policy ${clash} is on an earlier line with other details` };
+		const fresh = added.filter(([policy]) => !digests.has(policy));
+		for (const entry of fresh) digests.set(...entry);
+		return { number, added: fresh };
+	};
+}
+
+function describe({ dryRun, customers, contracts, unchanged, refused }) {
+	const counts = `customers: ${customers}, contracts: ${contracts}. Lines already stored: ${unchanged}. Lines refused: ${refused}.`;
+	return dryRun ? `Dry run, nothing stored. Would import ${counts}` : `Imported ${counts}`;
+}
+
+export async function importFile(api, path, { dryRun = false, encoding }) {
+	const file = await stat(path);
+	if (file.isDirectory()) throw new UsageError(`${path} is a folder, not a file.`);
+	const summary = { dryRun, customers: 0, contracts: 0, unchanged: 0, refused: 0 };
+	const recall = recallEarlierLines();
+	const bars = new MultiBar({ format: '{bar} {percentage}%, {eta_formatted} left', clearOnComplete: true });
+	const bar = bars.create(file.size, 0);
+	const complain = (text) => (process.stderr.isTTY ? bars.log(`${text}\n`) : console.error(text));
+
+	function count({ number, problem, added }) {
+		if (problem) complain(printable(`line ${number}: ${problem}`));
+		summary[problem ? 'refused' : added.length > 0 ? 'customers' : 'unchanged'] += 1;
+		summary.contracts += added?.length ?? 0;
+	}
+
+	try {
+		for await (const lines of readBatches(path, { encoding, onBytes: (bytes) => bar.increment(bytes) })) {
+			const { results } = await api.post('/imports', { dryRun, lines });
+			for (const result of results) count(dryRun && result.added ? recall(result) : result);
+		}
+	} catch (error) {
+		if (summary.customers > 0)
+			error.message += `\nStopped part-way; it is safe to run again. ${describe(summary)}`;
+		throw error;
+	} finally {
+		bars.update();
+		bars.stop();
+	}
+	if (summary.customers + summary.unchanged + summary.refused === 0)
+		throw new UsageError(`${path} has no lines.`);
+	api.print(summary, describe(summary));
+	if (summary.refused > 0) process.exitCode = 1;
+}
