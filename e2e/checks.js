@@ -1,7 +1,14 @@
 import AxeBuilder from '@axe-core/playwright';
 
+// A toast is see-through while it slides, which axe would take for poor contrast.
+const nothingFades = () =>
+	![...document.querySelectorAll('[data-testid=toastAnimatedContainer]')].some(
+		({ style }) => style.opacity !== '1',
+	);
+
 /** One line for each element that breaks one of axe's rules. */
 export async function findViolations(page) {
+	await page.waitForFunction(nothingFades);
 	const { violations } = await new AxeBuilder({ page }).analyze();
 	return violations.flatMap(({ id, nodes }) =>
 		nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 160)} ${failureSummary}`),

@@ -1,7 +1,7 @@
 // Pictures of screens on a fresh demo server, side by side in one file for each path.
 // node e2e/screenshots.js [--as demo] [--out DIR] PATH...
 import { chromium } from '@playwright/test';
-import { mkdir } from 'node:fs/promises';
+import { mkdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import sharp from 'sharp';
@@ -18,7 +18,8 @@ const LOOKS = [
 ];
 const GAP = 12;
 
-async function sideBySide(files, target) {
+async function sideBySide(paths, target) {
+	const files = await Promise.all(paths.map((path) => readFile(path)));
 	const sizes = await Promise.all(files.map((file) => sharp(file).metadata()));
 	const leftOf = (index) => sizes.slice(0, index).reduce((sum, { width }) => sum + width + GAP, 0);
 	const height = Math.max(...sizes.map((size) => size.height));
@@ -37,7 +38,7 @@ const { values: options, positionals: paths } = parseArgs({
 const fileOf = (path, suffix = '') =>
 	join(options.out, `${path.replace(/\W+/g, '-').replace(/^-|-$/g, '') || 'home'}${suffix}.png`);
 
-await mkdir(join(options.out), { recursive: true });
+await mkdir(options.out, { recursive: true });
 const server = await startTestServer({ now: Date.now(), running: true });
 const browser = await chromium.launch({ executablePath: chromiumPath() });
 try {

@@ -2,6 +2,7 @@ import '../global.css';
 import { SplashScreen } from 'expo-router';
 import { useEffect } from 'react';
 import { SessionOverlays } from '@/components/account/SessionOverlays';
+import { FirstLink } from '@/components/shell/FirstLink';
 import { backgroundPart } from '@/components/shell/lazy';
 import { Prefetcher } from '@/components/shell/Prefetcher';
 import { RootStack } from '@/components/shell/RootStack';
@@ -38,6 +39,7 @@ export default function RootLayout() {
 	return (
 		<DataProviders>
 			<App />
+			<FirstLink />
 		</DataProviders>
 	);
 }

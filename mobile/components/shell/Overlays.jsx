@@ -11,6 +11,7 @@ import { Layer, OnTop } from '@/components/ui/Layer';
 import { currentToast, hideToast } from '@/components/ui/toast';
 import { clearDownloads } from '@/device/files';
 import { useSession } from '@/hooks/useSession';
+import { cn } from '@/lib/cn';
 import { useObservable } from '@/lib/observable';
 
 const TOAST_MS = 4000;
@@ -28,7 +29,7 @@ function Alert({ title, message, confirmLabel, cancelLabel }) {
 			>
 				<AlertDialog.Content
 					aria-label={title}
-					style={{ width: '100%', maxWidth: 360, flexShrink: 1 }}
+					style={{ width: '100%', maxWidth: 360, borderRadius: 16, flexShrink: 1 }}
 					onEscapeKeyDown={(event) => event.preventDefault()}
 				>
 					<View className="shrink gap-2 rounded-2xl border border-border bg-card p-5">
@@ -60,7 +61,7 @@ function ToastBody({ tone, message, action }) {
 	}
 
 	return (
-		<View className="w-full max-w-column px-4">
+		<View className={cn('w-full max-w-column px-4', !action && 'pointer-events-none')}>
 			<View
 				role="status"
 				className="min-h-12 flex-row items-center gap-3 rounded-lg border border-outline bg-card px-4 py-1"
@@ -80,6 +81,7 @@ function ToastBody({ tone, message, action }) {
 }
 
 const TOAST_TYPES = { app: ({ props }) => <ToastBody {...props} /> };
+const TOAST_MOTION = { type: 'timing', duration: 160 };
 const HEADER_HEIGHT = 56;
 
 // It is mounted anew when a sheet opens or closes, and so shows the same toast again on top.
@@ -94,7 +96,7 @@ function Toaster({ shown }) {
 			onHide: () => currentToast.get().shown === shown && hideToast(),
 		});
 	}, [shown]);
-	return <Toast config={TOAST_TYPES} topOffset={insets.top + HEADER_HEIGHT} />;
+	return <Toast config={TOAST_TYPES} animationConfig={TOAST_MOTION} topOffset={insets.top + HEADER_HEIGHT} />;
 }
 
 /** Draws what `confirm` and `toast` ask for. */

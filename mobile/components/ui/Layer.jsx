@@ -1,6 +1,6 @@
 import { Portal, PortalHost } from '@rn-primitives/portal';
 import { createContext, use, useId, useLayoutEffect } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal, Platform, View } from 'react-native';
 import { ModalOverlays } from '@/components/account/SessionOverlays';
 import { createObservable, useObservable } from '@/lib/observable';
 
@@ -26,6 +26,7 @@ export function OnTop({ id, children }) {
 /** A modal over a dimmed app. Escape and Android's back button call `onDismiss`. */
 export function Layer({ label, onDismiss, children }) {
 	const id = useId();
+	const covered = useObservable(openLayers).layers.slice(0, -1).includes(id);
 
 	useLayoutEffect(() => {
 		openLayers.update({ layers: [...openLayers.get().layers, id] });
@@ -39,6 +40,8 @@ export function Layer({ label, onDismiss, children }) {
 				statusBarTranslucent
 				navigationBarTranslucent
 				aria-label={label}
+				// On the web a covered modal loses its role, but stays in the page.
+				aria-hidden={covered && Platform.OS === 'web'}
 				onRequestClose={onDismiss}
 			>
 				<EnclosingLayer value={id}>

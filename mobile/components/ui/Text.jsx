@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { TONES } from '@/constants/tones';
 import { useTheme } from '@/hooks/useTheme';
 import { cn } from '@/lib/cn';
@@ -8,9 +8,9 @@ const VARIANTS = {
 	hero: { size: 26, line: 34, weight: 'font-bold' },
 	title: { size: 18, line: 25, weight: 'font-semibold' },
 	heading: { size: 16, line: 22, weight: 'font-semibold' },
-	body: { size: 16, line: 22 },
-	label: { size: 14, line: 20 },
-	caption: { size: 12, line: 16 },
+	body: { size: 16, line: 22, weight: 'font-normal' },
+	label: { size: 14, line: 20, weight: 'font-normal' },
+	caption: { size: 12, line: 16, weight: 'font-normal' },
 };
 
 const InsideText = createContext(false);
@@ -39,7 +39,8 @@ export function Text({ variant, tone, level, maxScale, className, style, childre
 				(tone || !nested) && TONES[tone ?? 'default'].text,
 				className,
 			)}
-			style={nested && !variant ? style : [size, style]}
+			// NativeWind on the web appends its classes to a style array, which the compiler would reuse.
+			style={StyleSheet.flatten([(variant || !nested) && size, style])}
 			{...props}
 		>
 			<InsideText value>{children}</InsideText>

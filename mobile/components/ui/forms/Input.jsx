@@ -32,7 +32,7 @@ export function Input({ label, invalid = false, secureTextEntry = false, classNa
 					secureTextEntry && 'pr-12',
 					className,
 				)}
-				style={[{ fontSize }, style]}
+				style={{ fontSize, ...style }}
 				{...props}
 			/>
 			{secureTextEntry && (
