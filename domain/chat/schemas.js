@@ -1,12 +1,12 @@
 import { z } from 'zod';
-import { idField, textField } from '../fields.js';
+import { idField, lineField, textField } from '../fields.js';
 import { MAX_MESSAGE_LENGTH } from './messages.js';
 
 const seq = z
 	.int()
 	.min(0)
 	.max(2 ** 31 - 1);
-const clientId = z.string('required').regex(/^[\w.:-]{1,64}$/, 'invalid_id');
+const clientId = lineField(64);
 
 export const messageTextField = textField(MAX_MESSAGE_LENGTH);
 

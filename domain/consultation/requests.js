@@ -4,8 +4,10 @@ import { slotEnd } from './slots.js';
 
 export const CHANNELS = ['call', 'chat'];
 export const EXPERT_FIELDS = ['protection', 'medical', 'retirement'];
-/** What a customer can ask about without a report. A report adds its findings. */
+/** What a customer can ask about without a report. A report adds its findings' ids, which name no amount or insurer. */
 export const GENERAL_TOPICS = ['overall', 'premiums', 'family', 'retirement'];
+
+export const isGeneralTopic = (topic) => GENERAL_TOPICS.includes(topic);
 
 export const MAX_QUESTION_LENGTH = 1000;
 export const MAX_COMMENT_LENGTH = 500;
@@ -35,11 +37,6 @@ export const contactForExpert = ({ name, mobile }, channel) => ({
 	name,
 	mobile: channel === 'call' ? mobile : null,
 });
-
-/** A finding as a topic. It carries no amount, insurer or policy: those stay in the report. */
-export const topicOf = ({ id, kind, category }) => ({ id, kind, category: category ?? null });
-
-export const generalTopic = (id) => ({ id, kind: 'general', category: null });
 
 /** The finding that the customer came from, or else the report's three most important. */
 export function suggestedTopicIds(findings, findingId) {

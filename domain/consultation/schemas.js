@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { choiceField, dateField, idField, instantField, lineField, optional, textField } from '../fields.js';
 import { CHANNELS, EXPERT_FIELDS, MAX_COMMENT_LENGTH, MAX_QUESTION_LENGTH, MAX_TOPICS } from './requests.js';
 
-const topicId = z.string().max(300, 'too_long');
+const topicId = z.string().max(60, 'too_long');
 
 export const consultRequestSchema = z.object({
 	channel: choiceField(CHANNELS),
@@ -27,7 +27,7 @@ export const ratingSchema = z.object({
 export const summarySchema = z.object({
 	summary: textField(4000),
 	nextSteps: z
-		.array(z.object({ text: textField(500), topicId: optional(topicId) }))
+		.array(z.object({ text: textField(500), topic: optional(topicId) }))
 		.max(10, 'too_many')
 		.default([]),
 });

@@ -1,1 +1,9 @@
-export {};
+import { sendReminders } from './reminders.js';
+
+export { home } from './home.js';
+export { onConsentWithdrawn } from './report-shares.js';
+export { routes } from './routes.js';
+export { settings } from './settings.js';
+export { staffRoutes } from './staff-routes.js';
+
+export const jobs = { 'remind-of-consultations': { cron: '* * * * *', run: sendReminders } };

@@ -22,9 +22,9 @@ function isPublicHoliday(date) {
 }
 
 /** The calendar that the rules in domain/consultation/service-hours.js take. */
-export const serviceCalendar = ({ serviceHours, serviceDays, extraHolidays = [] }) => ({
+export const serviceCalendar = ({ SERVICE_HOURS, SERVICE_DAYS, EXTRA_HOLIDAYS = [] }) => ({
 	...DEFAULT_SERVICE_HOURS,
-	...serviceHours,
-	...(serviceDays && { weekdays: serviceDays }),
-	isHoliday: (date) => extraHolidays.includes(date) || isPublicHoliday(date),
+	...SERVICE_HOURS,
+	...(SERVICE_DAYS && { weekdays: SERVICE_DAYS }),
+	isHoliday: (date) => EXTRA_HOLIDAYS.includes(date) || isPublicHoliday(date),
 });

@@ -20,9 +20,8 @@ function readDates(text) {
 	return dates.includes(null) ? null : dates;
 }
 
-/** SERVICE_HOURS, SERVICE_DAYS and EXTRA_HOLIDAYS, as `serviceCalendar` takes them. */
-export const serviceCalendarSettings = {
-	serviceHours: setting(readTimeRange, 'hours such as 09:00-18:00'),
-	serviceDays: setting(readWeekdays, 'days such as mon-fri or mon,wed,sat'),
-	extraHolidays: setting(readDates, 'dates such as 2028-01-26,2028-01-27'),
+export const settings = {
+	SERVICE_HOURS: setting(readTimeRange, 'hours such as 09:00-18:00'),
+	SERVICE_DAYS: setting(readWeekdays, 'days such as mon-fri or mon,wed,sat'),
+	EXTRA_HOLIDAYS: setting(readDates, 'dates such as 2028-01-26,2028-01-27'),
 };

@@ -1,1 +1,178 @@
-export function addCommands() {}
+import { InvalidArgumentError, Option } from 'commander';
+import { EXPERT_FIELDS, consultationStates } from '../../../domain/consultation/requests.js';
+import { readShifts } from '../../../domain/consultation/weekly-hours.js';
+import { seoulDate, seoulTime } from '../../../domain/dates.js';
+import { UsageError } from '../../core/errors.js';
+import { formatReport } from '../report-text.js';
+import { formatTable } from '../output.js';
+
+const DAY_NAMES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
+
+export const koreanTime = (instant) => (instant ? `${seoulDate(instant)} ${seoulTime(instant)}` : '');
+
+const requestPath = (id) => `/consult-requests/${encodeURIComponent(id)}`;
+const expertPath = (id) => `/experts/${encodeURIComponent(id)}`;
+const collect = (value, earlier = []) => [...earlier, value];
+
+function collectShifts(text, earlier = []) {
+	const shifts = text === 'none' ? [] : readShifts(text);
+	if (!shifts) throw new InvalidArgumentError('Write days and hours, such as "mon-fri 09:00-12:00".');
+	return [...earlier, ...shifts];
+}
+
+function describeShifts(shifts) {
+	const daysByHours = new Map();
+	for (const { weekday, from, to } of shifts) {
+		daysByHours.set(`${from}-${to}`, collect(DAY_NAMES[weekday], daysByHours.get(`${from}-${to}`)));
+	}
+	return [...daysByHours].map(([hours, days]) => `${days.join(',')} ${hours}`).join('\n') || 'none';
+}
+
+/** `gap:death=Review it` ties a step to a topic; any other text stands alone. */
+function readStep(text) {
+	const [, topic, rest] = /^([a-z][a-zA-Z:]*)=(.+)$/s.exec(text) ?? [];
+	return topic ? { topic, text: rest } : { text };
+}
+
+function describeRequest(request) {
+	const { customer, expert, rating } = request;
+	const rows = [
+		['ID', request.id],
+		['Status', request.status],
+		['When', `${koreanTime(request.preferredAt)} (Korea), by ${request.channel}`],
+		['Customer', [customer.name, customer.mobile].filter(Boolean).join(', ')],
+		['Expert', expert && `${expert.name} (${expert.field})`],
+		['Topics', request.topics.join(', ')],
+		['Question', request.question],
+		['Report', request.shareId ? 'shared' : 'not shared'],
+		['Chat thread', request.threadId],
+		['Summary', request.summary],
+		...request.nextSteps.map(({ topic, text }) => ['Next step', topic ? `${topic}: ${text}` : text]),
+		['Rating', rating && [`${rating.score}/5`, rating.comment].filter(Boolean).join(' ')],
+	];
+	return formatTable(rows.filter(([, value]) => value));
+}
+
+export const languageOption = () =>
+	new Option('--language <code>', "the report's language").choices(['en', 'ko']).default('en');
+
+export async function printSharedReport(api, shareId, language) {
+	const report = await api.get(`/report-shares/${encodeURIComponent(shareId)}`);
+	api.print(report, formatReport(report, language));
+}
+
+function addQueueCommands(queue, api) {
+	const print = (request) => api.print(request, describeRequest(request));
+	const step = async (id, action, body) => print(await api.post(`${requestPath(id)}/${action}`, body));
+
+	queue
+		.command('list')
+		.description('list open consultations, soonest first')
+		.addOption(new Option('--status <status>', 'one status only').choices(consultationStates.states))
+		.option('--expert <id>', 'one expert only')
+		.action(({ status, expert }) =>
+			api.printList(
+				'/consult-requests',
+				{ status, expertId: expert },
+				{
+					ID: 'id',
+					'When (Korea)': (request) => koreanTime(request.preferredAt),
+					Channel: 'channel',
+					Status: 'status',
+					Customer: (request) => request.customer.name,
+					Expert: (request) => request.expert?.name,
+					Report: (request) => (request.shareId ? 'shared' : ''),
+				},
+			),
+		);
+	queue
+		.command('show <id>')
+		.description('read a request')
+		.action(async (id) => print(await api.get(requestPath(id))));
+	queue
+		.command('confirm <id>')
+		.description('assign an expert and confirm the time')
+		.option('--expert <id>', 'who takes it (default: you if you are free, else the first who is)')
+		.action((id, { expert }) => step(id, 'confirm', { expertId: expert }));
+	queue
+		.command('report <id>')
+		.description('read the attached report; the customer sees that you did')
+		.addOption(languageOption())
+		.action(async (id, { language }) => {
+			const { shareId } = await api.get(requestPath(id));
+			if (!shareId) throw new UsageError('The customer does not share a report with this consultation.');
+			await printSharedReport(api, shareId, language);
+		});
+	queue
+		.command('complete <id>')
+		.description('finish with a summary and next steps')
+		.requiredOption('--summary <text>', 'what the customer keeps')
+		.option('--step <text>', 'a next step, as "text" or "topic=text"; repeat for more', collect)
+		.action((id, options) =>
+			step(id, 'complete', { summary: options.summary, nextSteps: options.step?.map(readStep) }),
+		);
+	queue
+		.command('cancel <id>')
+		.description('cancel a consultation')
+		.requiredOption('--reason <text>', 'what the customer is told')
+		.action((id, { reason }) => step(id, 'cancel', { reason }));
+}
+
+function addExpertCommands(experts, api) {
+	const columns = {
+		ID: 'id',
+		Name: 'name',
+		Field: 'field',
+		Shifts: (expert) => describeShifts(expert.shifts),
+		'Days off': (expert) => expert.daysOff.join('\n'),
+	};
+	function print(expert) {
+		const rows = Object.entries(columns).map(([head, read]) => [head, expert[read] ?? read(expert)]);
+		const clashes = (expert.appointmentsOffShift ?? []).map(({ id, preferredAt }) => [
+			'Hand over or cancel',
+			`${id} at ${koreanTime(preferredAt)}`,
+		]);
+		api.print(expert, formatTable([...rows, ...clashes]));
+	}
+	const fieldOption = () => new Option('--field <field>', 'what they know best').choices(EXPERT_FIELDS);
+	const withDetails = (command) =>
+		command
+			.option('--staff <id>', 'the member of staff who is this expert')
+			.option(
+				'--shift <shift>',
+				'such as "mon-fri 09:00-12:00"; repeat for more, or give "none"',
+				collectShifts,
+			)
+			.option('--day-off <date>', 'repeat for more, or give "none"', collect);
+	const toBody = ({ name, field, staff, shift, dayOff }) => ({
+		name,
+		field,
+		staffId: staff,
+		shifts: shift,
+		daysOff: dayOff?.filter((date) => date !== 'none'),
+	});
+
+	experts
+		.command('list')
+		.description('list experts with their weekly shifts')
+		.action(() => api.printList('/experts', {}, columns));
+	withDetails(experts.command('add <name>').addOption(fieldOption().makeOptionMandatory()))
+		.description('add an expert')
+		.action(async (name, options) => print(await api.post('/experts', toBody({ name, ...options }))));
+	withDetails(
+		experts.command('set <id>').option('--name <name>', 'as customers see it').addOption(fieldOption()),
+	)
+		.description('change an expert; the shifts or days off that you give replace the old ones')
+		.action(async (id, options) => print(await api.patch(expertPath(id), toBody(options))));
+}
+
+export function addCommands(staff, api) {
+	addQueueCommands(
+		staff.command('consultations').description('work the consultation queue (consultant)'),
+		api,
+	);
+	addExpertCommands(
+		staff.command('experts').description('manage experts and their availability (consultant)'),
+		api,
+	);
+}

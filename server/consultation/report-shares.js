@@ -1,0 +1,88 @@
+import { giveConsent, withdrawConsent } from '../consents/consents.js';
+import { Refusal, notFound } from '../core/errors.js';
+import { findOwned, lockCustomer } from '../core/ownership.js';
+import { readReport } from '../coverage/reports.js';
+import { announceChange } from '../notifications/notify.js';
+import { nameForCustomers } from './experts.js';
+
+// A share is the only way from staff to a report, for a consultation and a chat alike.
+// The customer's consent to sharing stands for as long as one of their shares does.
+
+const PURPOSE = 'reportSharing';
+const OPENINGS_SHOWN = 20;
+
+/** With the `id` of an earlier share it renews that one, which keeps its list of openings. */
+export async function shareReport(ctx, tx, userId, diagnosisId, id) {
+	await giveConsent(ctx, tx, userId, PURPOSE);
+	await findOwned(tx, 'diagnoses', diagnosisId, userId);
+	announceChange(ctx, tx, userId, ['consultation', 'consents']);
+	return tx
+		.insertInto('reportShares')
+		.values({ id: id ?? undefined, userId, diagnosisId, sharedAt: ctx.now() })
+		.onConflict((conflict) => conflict.column('id').doUpdateSet({ endedAt: null }))
+		.returningAll()
+		.executeTakeFirstOrThrow();
+}
+
+const endStandingShares = (ctx, tx, userId) =>
+	tx
+		.updateTable('reportShares')
+		.set({ endedAt: ctx.now() })
+		.where('userId', '=', userId)
+		.where('endedAt', 'is', null);
+
+export async function endShare(ctx, tx, userId, id) {
+	await lockCustomer(tx, userId);
+	await endStandingShares(ctx, tx, userId).where('id', '=', id).execute();
+	await dropUnusedConsent(ctx, tx, userId);
+}
+
+async function dropUnusedConsent(ctx, tx, userId) {
+	const standing = await tx
+		.selectFrom('reportShares')
+		.select('id')
+		.where('userId', '=', userId)
+		.where('endedAt', 'is', null)
+		.limit(1)
+		.executeTakeFirst();
+	if (!standing) await withdrawConsent(ctx, tx, userId, PURPOSE);
+	announceChange(ctx, tx, userId, ['consultation', 'consents']);
+}
+
+export async function onConsentWithdrawn(ctx, tx, { userId, purpose }) {
+	if (purpose === PURPOSE) {
+		await endStandingShares(ctx, tx, userId).execute();
+		announceChange(ctx, tx, userId, ['consultation']);
+	}
+	// The coverage area has just deleted reports, and their shares went with them.
+	if (purpose === 'externalPolicies') await dropUnusedConsent(ctx, tx, userId);
+}
+
+/** A share as its customer sees it, with the latest openings first. */
+export async function readShare(db, userId, id) {
+	const { diagnosisId, sharedAt, endedAt } = await findOwned(db, 'reportShares', id, userId);
+	const { personName, createdAt } = await readReport(db, userId, diagnosisId);
+	const openings = await db
+		.selectFrom('reportOpenings')
+		.select(['staffName', 'at'])
+		.where('shareId', '=', id)
+		.orderBy('id', 'desc')
+		.limit(OPENINGS_SHOWN)
+		.execute();
+	return { id, diagnosisId, personName, reportCreatedAt: createdAt, sharedAt, endedAt, openings };
+}
+
+/** Gives staff the report, and shows the customer who opened it and when. */
+export async function openSharedReport(ctx, tx, staff, id) {
+	const share = await tx
+		.selectFrom('reportShares')
+		.selectAll()
+		.where('id', '=', id)
+		.forShare()
+		.executeTakeFirstOrThrow(notFound);
+	if (share.endedAt) throw new Refusal(403, 'sharing_ended', 'The customer no longer shares this report.');
+	const staffName = await nameForCustomers(tx, staff);
+	await tx.insertInto('reportOpenings').values({ shareId: id, staffName, at: ctx.now() }).execute();
+	announceChange(ctx, tx, share.userId, ['consultation']);
+	return readReport(tx, share.userId, share.diagnosisId);
+}
