@@ -46,8 +46,8 @@ async function renew(held) {
 	} catch (error) {
 		if (held !== credentials()) throw sessionEnded();
 		// Only the server's refusal ends a session. A network error never does.
-		if (error.status !== 401) throw error;
-		await Promise.all([held.deviceToken && dropBiometrics(), lock()]);
+		if (error.status !== 401 && error.status !== 423) throw error;
+		await Promise.all([error.code === 'biometrics_revoked' && dropBiometrics(), lock()]);
 		throw sessionEnded();
 	}
 }

@@ -1,3 +1,4 @@
+import { modelName } from 'expo-device';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as SecureStore from 'expo-secure-store';
 
@@ -21,3 +22,5 @@ export const readGuardedToken = (prompt) =>
 	SecureStore.getItemAsync(KEY, { ...OPTIONS, authenticationPrompt: prompt });
 
 export const deleteGuardedToken = () => SecureStore.deleteItemAsync(KEY, OPTIONS);
+
+export const phoneName = () => modelName || 'Phone';

@@ -6,3 +6,5 @@ export const guardToken = () => Promise.reject(new Error('Biometrics need the ph
 export const readGuardedToken = async () => null;
 
 export const deleteGuardedToken = async () => {};
+
+export const phoneName = () => 'Browser';

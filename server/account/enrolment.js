@@ -6,6 +6,7 @@ import {
 	newAccountSchema,
 	newPasswordSchema,
 } from '../../domain/account/schemas.js';
+import { linkContracts } from '../contracts/link.js';
 import { Refusal } from '../core/errors.js';
 import { lockCustomer } from '../core/ownership.js';
 import { takeRate } from '../core/rates.js';
@@ -36,6 +37,7 @@ async function bindIdentity(ctx, tx, userId, { identityId, name, birthDate, mobi
 		.insertInto('persons')
 		.values({ userId, name, birthDate, sex, relation: 'self', createdAt: now })
 		.execute();
+	await linkContracts(ctx, tx, userId);
 }
 
 const loginIdTaken = () =>

@@ -3,6 +3,12 @@ import { endSession, endsAt, issueAccessToken, noteInput, sessionEnded } from '.
 
 const GRACE_MS = MINUTE_MS / 2;
 
+/** Picks the session whose current or previous refresh token this is. */
+export function holdsToken(ctx, refreshToken) {
+	const digest = ctx.vault.digest(refreshToken);
+	return (eb) => eb.or({ refreshDigest: digest, previousDigest: digest });
+}
+
 /**
  * Swaps a refresh token for the next. The next is derived from it, so a client that lost the reply gets the
  * same one again: within the grace, or later under the same Idempotency-Key. Any other reuse ends the session.
@@ -16,7 +22,7 @@ export async function rotateTokens(ctx, { refreshToken, idleMs, key }) {
 		const found = await tx
 			.selectFrom('sessions')
 			.selectAll()
-			.where((eb) => eb.or({ refreshDigest: digest, previousDigest: digest }))
+			.where(holdsToken(ctx, refreshToken))
 			.forUpdate()
 			.executeTakeFirst();
 		if (!found) return null;

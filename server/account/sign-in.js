@@ -4,7 +4,7 @@ import { idField } from '../../domain/fields.js';
 import { takeRate } from '../core/rates.js';
 import { findDevice, revokeDevice } from './devices.js';
 import { checkPassword, refuseIfLocked } from './passwords.js';
-import { rotateTokens } from './refresh.js';
+import { holdsToken, rotateTokens } from './refresh.js';
 import {
 	clearCookie,
 	cookieToken,
@@ -27,6 +27,17 @@ export const beforeSignIn = (summary, body) => ({
 /** For routes that hash a password, which is costly on purpose. */
 export const limitTries = (ctx, request) =>
 	takeRate(ctx, `sign-in ${request.ip}`, { max: ctx.settings.SIGN_INS_PER_MINUTE, seconds: 60 });
+
+async function signOut(ctx, request) {
+	const { sessionId, deviceId, refreshToken = cookieToken(request) } = request.body;
+	if (sessionId) await endSession(ctx, ctx.db, sessionId);
+	if (deviceId) await ctx.transact((tx) => revokeDevice(ctx, tx, deviceId));
+	if (sessionId || deviceId) return;
+
+	if (refreshToken) await endSessions(ctx, ctx.db, holdsToken(ctx, refreshToken));
+	const bearerId = idField.safeParse(/^Bearer ([^.]+)/i.exec(request.headers.authorization ?? '')?.[1]);
+	if (bearerId.success) await endSession(ctx, ctx.db, bearerId.data);
+}
 
 export function signInRoutes(app, ctx) {
 	app.post('/auth/login', beforeSignIn('Sign in with a password', signInSchema), async (request, reply) => {
@@ -88,17 +99,15 @@ export function signInRoutes(app, ctx) {
 			z.object({ sessionId: idField, deviceId: idField, refreshToken: tokenField }).partial(),
 		),
 		async (request, reply) => {
-			const { sessionId, deviceId, refreshToken } = request.body;
-			if (sessionId) await endSession(ctx, ctx.db, sessionId);
-			if (deviceId) await ctx.transact((tx) => revokeDevice(ctx, tx, deviceId));
-			// An ending that is reported late leaves the cookie alone, since it may be the next user's by now.
-			if (sessionId || deviceId) return reply.code(204).send();
-
-			const digest = ctx.vault.digest(refreshToken ?? cookieToken(request) ?? '');
-			await endSessions(ctx, ctx.db, (eb) => eb.or({ refreshDigest: digest, previousDigest: digest }));
-			const bearerId = idField.safeParse(/^Bearer ([^.]+)/i.exec(request.headers.authorization ?? '')?.[1]);
-			if (bearerId.success) await endSession(ctx, ctx.db, bearerId.data);
-			return clearCookie(request, reply).code(204).send();
+			await signOut(ctx, request);
+			// A sign-out that is reported late may come with the next user's cookie, which stays.
+			const cookie = cookieToken(request);
+			const stillInUse = ctx.db
+				.selectFrom('sessions')
+				.select('id')
+				.where(holdsToken(ctx, cookie ?? ''));
+			if (cookie && !(await stillInUse.executeTakeFirst())) clearCookie(request, reply);
+			return reply.code(204).send();
 		},
 	);
 

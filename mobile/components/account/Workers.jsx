@@ -1,7 +1,9 @@
 import ChatOutbox from '@/components/chat/ChatOutbox';
 import ClaimDraftSync from '@/components/claims/ClaimDraftSync';
+import MenuUsageRecorder from '@/components/home/MenuUsageRecorder';
 import PushListener from '@/components/notifications/PushListener';
 import { LargeTextSync } from './LargeTextSync';
+import { StorageWarning } from './StorageWarning';
 
 /** Background work of the signed-in account. It loads after the first screen, and stops at a lock or sign-out. */
 export function Workers() {
@@ -10,7 +12,9 @@ export function Workers() {
 			<ClaimDraftSync />
 			<ChatOutbox />
 			<PushListener />
+			<MenuUsageRecorder />
 			<LargeTextSync />
+			<StorageWarning />
 		</>
 	);
 }

@@ -34,8 +34,9 @@ export function dropTokens() {
 }
 
 export function dropBiometrics() {
+	const dropped = Promise.all([retire('deviceId'), deleteGuardedToken().catch(ignore)]);
 	session.update({ biometrics: false });
-	return Promise.all([retire('deviceId'), deleteGuardedToken().catch(ignore)]);
+	return dropped;
 }
 
 /** Ends the session but keeps the account's screens and work for its next sign-in. */

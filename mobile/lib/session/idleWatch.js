@@ -22,7 +22,9 @@ function lockIfIdle() {
 /** The first touch after a long sleep must find the app locked, not keep it open. */
 export function noteInput() {
 	lockIfIdle();
-	if (isOpen()) markInput();
+	if (!isOpen()) return;
+	markInput();
+	reportIfDue();
 }
 
 function storeInput() {
@@ -38,15 +40,19 @@ function reportInput() {
 	});
 }
 
+function reportIfDue() {
+	if (Date.now() - reported.at >= REPORT_EVERY_MS) reportInput();
+}
+
 function check() {
 	lockIfIdle();
 	storeInput();
-	if (Date.now() - reported.at >= REPORT_EVERY_MS) reportInput();
+	reportIfDue();
 }
 
 function followAppState(appState) {
 	// The lock comes first, so that lifting the cover never shows a private screen.
-	lockIfIdle();
+	if (appState === 'active') noteInput();
 	session.update({ covered: appState !== 'active' });
 	if (appState === 'active') return checkReachability();
 	storeInput();

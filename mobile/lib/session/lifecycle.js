@@ -34,6 +34,8 @@ async function resume() {
 	session.update({ biometrics: Boolean(deviceId) });
 	if (sessionId && tokens && user && !isIdledOut()) {
 		replaceCredentials(tokens);
+		// Opening the app is input too.
+		markInput();
 		return show(user);
 	}
 	await Promise.all([dropTokens(), retire('sessionId')]);
@@ -59,8 +61,11 @@ export function stopSession() {
 /** Opens the app on the server's reply to a sign-in. */
 export const enterSession = ({ user: { largeText, ...user }, sessionId, ...tokens }) =>
 	inTurn(async () => {
-		// Someone else's locked account keeps its encrypted work, but loses its way in.
-		if (record().userId !== user.id) await dropBiometrics();
+		if (record().userId !== user.id) {
+			// Someone else's locked account keeps its encrypted work, but loses its screens and its way in.
+			session.update({ status: 'signedOut', user: null });
+			await dropBiometrics();
+		}
 		replaceCredentials();
 		await Promise.all([retire('sessionId'), openAccountData(user.id)]);
 		markInput();

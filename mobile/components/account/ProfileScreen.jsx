@@ -1,0 +1,48 @@
+import { formatMobile } from '@insurance-claims/domain/account/credentials';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '@/api/account';
+import { Button, Fact, QueryView, Screen, Text, Widget } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { DetailsSheet } from './DetailsSheet';
+
+export function ProfileScreen() {
+	const { t } = useTranslation('account');
+	const format = useFormat();
+	const query = useProfile();
+	const [editing, setEditing] = useState(false);
+	const orNone = (value) => (value ? { value } : { value: t('profile.none'), tone: 'muted' });
+
+	return (
+		<Screen
+			title={t('profile.title')}
+			onRefresh={query.refetch}
+			footer={query.data && <Button needsServer label={t('profile.edit')} onPress={() => setEditing(true)} />}
+		>
+			<QueryView query={query}>
+				{(profile) => (
+					<>
+						<Widget title={t('profile.contact')}>
+							<Fact label={t('mobile')} value={formatMobile(profile.mobile)} />
+							<Fact label={t('email')} {...orNone(profile.email)} />
+							<Fact label={t('address')} {...orNone(profile.address)} />
+							<Fact
+								label={t('profile.marketing')}
+								value={t(profile.marketingConsent ? 'profile.agreed' : 'profile.notAgreed')}
+							/>
+						</Widget>
+						<Widget title={t('profile.identity')} link={{ label: t('security.title'), href: '/security' }}>
+							<Fact label={t('name')} value={profile.name} />
+							<Fact label={t('birthDate')} value={format.fullDate(profile.birthDate)} />
+							<Fact label={t('loginId')} value={profile.loginId} />
+						</Widget>
+						<Text variant="label" tone="muted">
+							{t('profile.fixed')}
+						</Text>
+						{editing && <DetailsSheet profile={profile} onClose={() => setEditing(false)} />}
+					</>
+				)}
+			</QueryView>
+		</Screen>
+	);
+}

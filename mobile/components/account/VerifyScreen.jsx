@@ -1,0 +1,15 @@
+import { useTranslation } from 'react-i18next';
+import { verifyAccount } from '@/api/account';
+import { Screen } from '@/components/ui';
+import { IdentityCheck } from './IdentityCheck';
+import { SignOutButton } from './SignOutButton';
+
+export function VerifyScreen() {
+	const { t } = useTranslation('account');
+	return (
+		<Screen title={t('verify.title')} back={false}>
+			<IdentityCheck intro={t('verify.intro')} onPassed={verifyAccount} />
+			<SignOutButton variant="link" />
+		</Screen>
+	);
+}
