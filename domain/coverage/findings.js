@@ -1,6 +1,6 @@
 import { shiftMonths } from '../dates.js';
 import { CATEGORIES, shareOfTarget } from './categories.js';
-import { UNREAD_REASONS } from './counting.js';
+import { isTheirs, UNREAD_REASONS } from './counting.js';
 
 // Most policies are written to end at 80 or later, so only an earlier end is news.
 const ORDINARY_END_AGE = 80;
@@ -26,6 +26,23 @@ const finding = (kind, params, category = null) => ({
 	category,
 	params,
 });
+
+const isEnding = (line, { category, params }) =>
+	line.counted && line.category === category && line.endDate === params.date;
+
+const IS_BEHIND = {
+	gap: (line, { category }) => line.category === category && isTheirs(line),
+	duplicateIndemnity: (line) => line.live && line.category === 'medical',
+	endsSoon: isEnding,
+	endsLater: isEnding,
+	lapsed: (line) => line.reason === 'lapsed',
+	renewable: (line) => line.live && line.renewable,
+	unassigned: (line) => line.reason === 'unassigned',
+	unclassified: (line) => UNREAD_REASONS.includes(line.reason),
+};
+
+/** The lines that a finding is about. */
+export const linesBehind = (found, lines) => lines.filter((line) => IS_BEHIND[found.kind]?.(line, found));
 
 const sortedOnce = (names) => [...new Set(names)].sort();
 
@@ -67,14 +84,15 @@ function premiumBurden({ premiums, person }, { premiumLimitPercent }) {
 }
 
 function lapsed({ lines }) {
-	const found = lines.filter(({ reason }) => reason === 'lapsed');
+	const found = lines.filter(IS_BEHIND.lapsed);
 	if (found.length === 0) return [];
 	const count = new Set(found.map((line) => line.policyKey)).size;
 	return [finding('lapsed', { count, insurers: sortedOnce(found.map((line) => line.insurer)) })];
 }
 
-function countOfLines(kind, lines, test) {
-	const count = new Set(lines.filter(test).map((line) => `${line.policyKey}|${line.benefit}`)).size;
+function countOfLines(kind, { lines }) {
+	const count = new Set(lines.filter(IS_BEHIND[kind]).map((line) => `${line.policyKey}|${line.benefit}`))
+		.size;
 	return count > 0 ? [finding(kind, { count })] : [];
 }
 
@@ -89,8 +107,8 @@ export const findingsOf = (report, guideline) =>
 		...endings(report, guideline),
 		...premiumBurden(report, guideline),
 		...lapsed(report),
-		...countOfLines('renewable', report.lines, (line) => line.live && line.renewable),
-		...countOfLines('unassigned', report.lines, (line) => line.reason === 'unassigned'),
-		...countOfLines('unclassified', report.lines, (line) => UNREAD_REASONS.includes(line.reason)),
+		...countOfLines('renewable', report),
+		...countOfLines('unassigned', report),
+		...countOfLines('unclassified', report),
 		...staleInsurers(report),
 	].sort((a, b) => FINDING_KINDS.indexOf(a.kind) - FINDING_KINDS.indexOf(b.kind));

@@ -1,0 +1,45 @@
+import { CATEGORIES } from '@insurance-claims/domain/coverage/categories';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
+import { Button, QueryView, Screen } from '@/components/ui';
+import { CategoryWorking } from './CategoryWorking';
+import { ExpertButton } from './ExpertButton';
+import { LineSheet } from './LineSheet';
+import { TargetsSheet } from './TargetsSheet';
+import { useLiveDiagnosis } from './useLiveDiagnosis';
+import { useWords } from './useWords';
+
+const PERSONAL = ['death', 'cancer'];
+
+function Category({ live, category }) {
+	const { t } = useWords();
+	const [line, setLine] = useState(null);
+	const [targetsOpen, setTargetsOpen] = useState(false);
+	const { report } = live;
+	return (
+		<>
+			<CategoryWorking report={report} category={category} onLine={setLine} />
+			{PERSONAL.includes(category) && report.person.isAdult && (
+				<Button variant="secondary" label={t('category.tryOther')} onPress={() => setTargetsOpen(true)} />
+			)}
+			<ExpertButton report={report} finding={report.findings.find((each) => each.category === category)} />
+			{line && <LineSheet line={line} household={live.household} onClose={() => setLine(null)} />}
+			{targetsOpen && <TargetsSheet live={live} onClose={() => setTargetsOpen(false)} />}
+		</>
+	);
+}
+
+export function CategoryScreen() {
+	const { t, words } = useWords();
+	const { category } = useLocalSearchParams();
+	const { query, live } = useLiveDiagnosis();
+	if (![...CATEGORIES, 'other'].includes(category)) return <NotFoundScreen />;
+	const title = t('category.title', { category: words.categories[category] });
+	const member = live && live.person.relation !== 'self' && live.person.name;
+	return (
+		<Screen title={member ? `${title} · ${member}` : title} onRefresh={query.refetch}>
+			<QueryView query={query}>{() => <Category live={live} category={category} />}</QueryView>
+		</Screen>
+	);
+}

@@ -1,0 +1,159 @@
+import { compareReports } from '@insurance-claims/domain/coverage/compare';
+import { describeStanding } from '@insurance-claims/domain/coverage/wording';
+import { router, useLocalSearchParams } from 'expo-router';
+import CalendarRange from 'lucide-react-native/icons/calendar-range';
+import Equal from 'lucide-react-native/icons/equal';
+import { useState } from 'react';
+import { useDiagnoses, useDiagnosis } from '@/api/diagnoses';
+import {
+	Button,
+	Card,
+	ChoiceList,
+	EmptyState,
+	Fact,
+	QueryView,
+	Row,
+	Screen,
+	Text,
+	Widget,
+} from '@/components/ui';
+import { Sheet } from '@/components/ui/Sheet';
+import { useWords } from './useWords';
+
+const fromTo = (from, to) => (from === to ? to : `${from} → ${to}`);
+
+function Difference({ from, to }) {
+	const { words } = useWords();
+	if (from === to) return null;
+	return (
+		<Text variant="heading" tone={to > from ? 'success' : 'danger'}>
+			{`${to > from ? '+' : '−'}${words.won(Math.abs(to - from))}`}
+		</Text>
+	);
+}
+
+const Section = ({ title, items, children }) =>
+	items.length > 0 && <Widget title={title}>{items.map(children)}</Widget>;
+
+function Changes({ before, after }) {
+	const { t, words, language } = useWords();
+	const { categories, lines, policies, inputs, unchanged } = compareReports(before, after);
+	if (unchanged)
+		return <EmptyState icon={Equal} title={t('compare.unchanged')} message={t('compare.unchangedText')} />;
+	const amounts = (from, to) => fromTo(words.won(from), words.won(to));
+	const statusText = ({ from, to }) =>
+		from && to
+			? fromTo(words.statuses[from], words.statuses[to])
+			: t(to ? 'compare.added' : 'compare.removed');
+	return (
+		<>
+			<Section title={t('compare.categories')} items={categories}>
+				{({ category, from, to }) => (
+					<Row
+						key={category}
+						title={words.categories[category]}
+						subtitle={[
+							t('compare.held', { amounts: amounts(from.held, to.held) }),
+							from.recommended !== to.recommended &&
+								t('compare.target', { amounts: amounts(from.recommended, to.recommended) }),
+							fromTo(describeStanding(from, language), describeStanding(to, language)),
+						]
+							.filter(Boolean)
+							.join('\n')}
+						trailing={<Difference from={from.held} to={to.held} />}
+					/>
+				)}
+			</Section>
+			<Section title={t('compare.lines')} items={lines}>
+				{({ line, from, to }, index) => (
+					<Row
+						key={index}
+						title={line.name}
+						subtitle={line.insurer}
+						trailing={<Difference from={from} to={to} />}
+					/>
+				)}
+			</Section>
+			<Section title={t('compare.policies')} items={policies}>
+				{(change) => (
+					<Row
+						key={change.policy.key}
+						title={change.policy.productName}
+						subtitle={`${change.policy.insurer} · ${statusText(change)}`}
+					/>
+				)}
+			</Section>
+			<Section title={t('report.inputs')} items={inputs}>
+				{({ field, from, to }) => (
+					<Fact
+						key={field}
+						label={t(`fields.${field}`)}
+						value={['dependants', 'guideline'].includes(field) ? fromTo(from, to) : amounts(from, to)}
+					/>
+				)}
+			</Section>
+		</>
+	);
+}
+
+function Comparison({ report }) {
+	const { t, format } = useWords();
+	const [choosing, setChoosing] = useState(false);
+	const history = useDiagnoses({ personId: report.personId });
+	const others = history.items.filter(({ id }) => id !== report.id);
+	const previous = others.find(({ createdAt }) => createdAt < report.createdAt) ?? others.at(-1);
+	const otherId = useLocalSearchParams().with ?? previous?.id;
+	const other = useDiagnosis(otherId);
+	if (!otherId)
+		return <QueryView query={history}>{() => <EmptyState title={t('compare.needsTwo')} />}</QueryView>;
+
+	function choose(id) {
+		router.setParams({ with: id });
+		setChoosing(false);
+	}
+
+	return (
+		<QueryView query={other}>
+			{(chosen) => {
+				const [before, after] = chosen.createdAt < report.createdAt ? [chosen, report] : [report, chosen];
+				return (
+					<>
+						<Card className="py-1">
+							<Row
+								icon={CalendarRange}
+								title={`${format.dateTime(before.createdAt)} → ${format.dateTime(after.createdAt)}`}
+								subtitle={`${report.personName} · ${t('compare.choose')}`}
+								onPress={() => setChoosing(true)}
+							/>
+						</Card>
+						<Changes before={before} after={after} />
+						<Sheet open={choosing} title={t('compare.choose')} onClose={() => setChoosing(false)}>
+							<ChoiceList
+								label={t('compare.choose')}
+								options={others.map(({ id, createdAt }) => ({
+									value: id,
+									label: format.dateTime(createdAt),
+								}))}
+								value={otherId}
+								onChange={choose}
+							/>
+							{history.hasNextPage && (
+								<Button variant="secondary" label={t('compare.older')} onPress={history.loadMore} />
+							)}
+						</Sheet>
+					</>
+				);
+			}}
+		</QueryView>
+	);
+}
+
+export function CompareScreen() {
+	const { t } = useWords();
+	const query = useDiagnosis(useLocalSearchParams().id);
+	return (
+		<Screen title={t('compare.title')}>
+			<QueryView query={query}>{(report) => <Comparison report={report} />}</QueryView>
+		</Screen>
+	);
+}

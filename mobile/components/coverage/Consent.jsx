@@ -1,0 +1,98 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Eye from 'lucide-react-native/icons/eye';
+import Files from 'lucide-react-native/icons/files';
+import Target from 'lucide-react-native/icons/target';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState } from 'react';
+import { useGiveConsent, useWithdrawConsent } from '@/api/consents';
+import { forgetDiagnoses } from '@/api/diagnoses';
+import { Banner, Button, Card, Fact, Row, Text, toast, Widget } from '@/components/ui';
+import { FormError, Sheet } from '@/components/ui/forms';
+import { RemoveButton } from './RemoveButton';
+import { useRefreshInsurers } from './useRefreshInsurers';
+import { useWords } from './useWords';
+
+const PURPOSE = 'externalPolicies';
+const TERMS = { what: Files, why: Target, who: Eye, when: CalendarCheck, withdraw: Trash };
+
+/** Asks for the consent and starts the fetch. `renew` lists insurers at which an earlier consent has ended. */
+export function ConsentSheet({ renew = [], onClose }) {
+	const { t } = useWords();
+	const give = useGiveConsent(PURPOSE);
+	const refresh = useRefreshInsurers();
+
+	// Not a callback of `mutate`: the new consent can redraw the screen, and unmount this sheet, first.
+	const agree = () =>
+		give.mutateAsync().then(
+			() => {
+				refresh(renew);
+				onClose();
+			},
+			// The footer shows `give.error`.
+			() => {},
+		);
+
+	const footer = (
+		<>
+			<FormError error={give.error} />
+			<Button label={t('consent.agree')} needsServer loading={give.isPending} onPress={agree} />
+		</>
+	);
+	return (
+		<Sheet title={t('consent.title')} onClose={onClose} footer={footer}>
+			<Card className="gap-1 py-2">
+				{Object.entries(TERMS).map(([term, icon]) => (
+					<Row
+						key={term}
+						icon={icon}
+						title={t(`consent.${term}.title`)}
+						subtitle={t(`consent.${term}.text`)}
+					/>
+				))}
+			</Card>
+			<Text variant="label" tone="muted">
+				{t('consent.optional')}
+			</Text>
+		</Sheet>
+	);
+}
+
+export function ConsentInvitation() {
+	const { t } = useWords();
+	const [open, setOpen] = useState(false);
+	return (
+		<>
+			<Banner
+				icon={Files}
+				title={t('consent.invite')}
+				message={t('consent.inviteText')}
+				onPress={() => setOpen(true)}
+			/>
+			{open && <ConsentSheet onClose={() => setOpen(false)} />}
+		</>
+	);
+}
+
+export function ConsentRecord({ consentedAt }) {
+	const { t, format } = useWords();
+	const withdraw = useWithdrawConsent(PURPOSE);
+
+	function onRemoved() {
+		forgetDiagnoses();
+		toast.success(t('consent.withdrawn'));
+	}
+
+	return (
+		<Widget title={t('consent.record')} className="gap-1 pb-4">
+			<Fact label={t('consent.givenOn')} value={format.fullDate(consentedAt)} />
+			<RemoveButton
+				label={t('consent.withdrawAction')}
+				title={t('consent.withdrawTitle')}
+				message={t('consent.withdrawText')}
+				confirmLabel={t('consent.withdrawNow')}
+				action={withdraw}
+				onRemoved={onRemoved}
+			/>
+		</Widget>
+	);
+}

@@ -1,0 +1,40 @@
+import { daysBetween } from '@insurance-claims/domain/dates';
+import { StepChart } from '@/components/charts/StepChart';
+import { Text, Widget } from '@/components/ui';
+import { useWords } from './useWords';
+
+const DAYS_IN_YEAR = 365.25;
+const LEAST_END_AGE = 90;
+
+export function CoverByAge({ report, category }) {
+	const { t, words, format } = useWords();
+	const { timeline, nextDrop } = report.categories[category];
+	const { age, birthDate } = report.person;
+	if (timeline.every(({ held }) => held === 0)) return null;
+
+	const end = Math.max(LEAST_END_AGE, Math.ceil((Math.max(age, nextDrop?.age ?? 0) + 5) / 10) * 10);
+	const steps = timeline.filter((step) => step.age < end);
+	// The whole years come from the calendar, so that a birthday never rounds down to the year before.
+	const exactAge = (step) =>
+		Math.max(step.age, Math.min(step.age + 0.99, daysBetween(birthDate, step.date) / DAYS_IN_YEAR));
+	const spoken = steps.map((step) =>
+		t('byAge.step', { age: step.age, amount: words.withUnit(step.held, category) }),
+	);
+
+	return (
+		<Widget title={t('byAge.title')} aside={t('byAge.axis')} className="gap-3 py-4">
+			<StepChart
+				points={steps.map((step) => ({ at: exactAge(step), value: step.held }))}
+				end={end}
+				label={spoken.join(', ')}
+				formatValue={words.won}
+				formatTick={(at) => String(Math.floor(at))}
+			/>
+			<Text variant="label" tone="muted">
+				{nextDrop
+					? t('byAge.nextDrop', { ...nextDrop, date: format.fullDate(nextDrop.date) })
+					: t('byAge.noDrop')}
+			</Text>
+		</Widget>
+	);
+}

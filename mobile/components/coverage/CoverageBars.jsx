@@ -1,0 +1,49 @@
+import { shareOfTarget, standing } from '@insurance-claims/domain/coverage/categories';
+import { describeStanding } from '@insurance-claims/domain/coverage/wording';
+import { View } from 'react-native';
+import { ShareBar } from '@/components/charts/ShareBar';
+import { Text, Touchable } from '@/components/ui';
+import { STANDING_TONES } from './looks';
+import { useWords } from './useWords';
+
+/** One category against its own target. With `href` or `onPress` it opens the working. */
+export function CoverageBar({ row, children, ...action }) {
+	const { words, language } = useWords();
+	const tone = STANDING_TONES[standing(row)];
+	const [name, amounts, flag] = [
+		words.categories[row.category],
+		words.heldOfTarget(row),
+		describeStanding(row, language),
+	];
+	const tappable = Boolean(action.href || action.onPress);
+	const Box = tappable ? Touchable : View;
+	return (
+		<View>
+			<Box
+				accessible
+				role={tappable ? 'button' : 'img'}
+				aria-label={`${name}, ${amounts}, ${flag}`}
+				className="gap-1.5 py-2"
+				{...action}
+			>
+				<View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+					<View className="max-w-full flex-row flex-wrap items-baseline gap-x-1.5">
+						<Text>{name}</Text>
+						<Text variant="label" tone="muted">
+							{amounts}
+						</Text>
+					</View>
+					<Text variant="label" tone={tone} className="ml-auto">
+						{flag}
+					</Text>
+				</View>
+				<ShareBar share={shareOfTarget(row)} tone={tone} />
+			</Box>
+			{children}
+		</View>
+	);
+}
+
+/** `actionFor(category)` gives each bar its `href` or `onPress`. */
+export const CoverageBars = ({ perCategory, actionFor }) =>
+	perCategory.map((row) => <CoverageBar key={row.category} row={row} {...actionFor(row.category)} />);

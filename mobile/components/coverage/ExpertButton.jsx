@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+import { useDiagnose } from '@/api/diagnoses';
+import { Button, toast } from '@/components/ui';
+import { useWords } from './useWords';
+
+/** An expert works from a stored report, so from today's live view one is stored first. */
+export function ExpertButton({ report, finding, onLeave, ...button }) {
+	const { t } = useWords();
+	const diagnose = useDiagnose();
+
+	function open({ id }) {
+		onLeave?.();
+		router.push({
+			pathname: '/consultations/new',
+			params: { diagnosisId: id, ...(finding && { finding: finding.id }) },
+		});
+	}
+
+	const start = () =>
+		report.id
+			? open(report)
+			: diagnose.mutate(report.person.id, { onSuccess: open, onError: (error) => toast.error(error) });
+
+	return (
+		<Button label={t('talkToExpert')} needsServer loading={diagnose.isPending} onPress={start} {...button} />
+	);
+}

@@ -1,0 +1,25 @@
+import { UNREAD_REASONS } from '@insurance-claims/domain/coverage/counting';
+import { describeAmount } from '@insurance-claims/domain/coverage/wording';
+import { Badge, Row, Text } from '@/components/ui';
+import { useWords } from './useWords';
+
+/** A rider and its amount. `notes` go under its name; by default, its insurer and why it is left out. */
+export function LineRow({ line, notes, amount, strong = line.counted, ...row }) {
+	const { t, words, language } = useWords();
+	const asksForHelp = Boolean(row.onPress) && UNREAD_REASONS.includes(line.reason);
+	return (
+		<Row
+			title={line.name}
+			subtitle={(notes ?? [line.insurer, words.reasons[line.reason]]).filter(Boolean).join(' · ')}
+			trailing={
+				<Text variant={strong ? 'heading' : 'label'} tone={strong ? 'default' : 'muted'}>
+					{amount ?? describeAmount(line, language)}
+				</Text>
+			}
+			{...row}
+		>
+			{line.byCustomer && <Badge tone="link" label={t('line.yours')} className="self-start" />}
+			{asksForHelp && <Badge tone="warning" label={t('line.check')} className="self-start" />}
+		</Row>
+	);
+}

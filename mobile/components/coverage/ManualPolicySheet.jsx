@@ -1,0 +1,105 @@
+import { manualPolicySchema, MAX_MANUAL_LINES } from '@insurance-claims/domain/coverage/schemas';
+import Plus from 'lucide-react-native/icons/plus';
+import { useFieldArray } from 'react-hook-form';
+import { View } from 'react-native';
+import { useSavePolicy } from '@/api/coverage';
+import { Button, Divider, Text, toast } from '@/components/ui';
+import { ChoiceField, FormSheet, MoneyField, TextField, useZodForm } from '@/components/ui/forms';
+import { CoverKindFields } from './CoverKindFields';
+import { useWords } from './useWords';
+
+const BLANK_LINE = { name: '', category: '', scope: '', amount: '' };
+
+function valuesOf(policy, self, format) {
+	if (!policy) {
+		return {
+			insurer: '',
+			productName: '',
+			personId: self.id,
+			monthlyPremium: '',
+			endDate: '',
+			coverages: [BLANK_LINE],
+		};
+	}
+	return {
+		insurer: policy.insurer,
+		productName: policy.productName,
+		personId: policy.coverages[0].insured,
+		monthlyPremium: format.number(policy.monthlyPremium),
+		endDate: policy.coverages[0].endDate ?? '',
+		coverages: policy.coverages.map(({ name, amount, correction }) => ({
+			name,
+			...correction,
+			amount: format.number(amount),
+		})),
+	};
+}
+
+/** Adds a policy that no aggregator lists, or edits `policy`. */
+export function ManualPolicySheet({ policy, household: { persons }, onClose }) {
+	const { t, format, nameOf } = useWords();
+	const save = useSavePolicy(policy?.id);
+	const form = useZodForm(manualPolicySchema, valuesOf(policy, persons[0], format));
+	const { fields, append, remove } = useFieldArray({ control: form.control, name: 'coverages' });
+
+	async function onSubmit(values) {
+		await save.mutateAsync(values);
+		toast.success(t('common:saved'));
+	}
+
+	return (
+		<FormSheet
+			title={t(policy ? 'manual.edit' : 'manual.add')}
+			form={form}
+			onSubmit={onSubmit}
+			onClose={onClose}
+		>
+			<TextField form={form} name="insurer" label={t('policy.insurer')} hint={t('manual.insurerHint')} />
+			<TextField form={form} name="productName" label={t('manual.product')} />
+			<ChoiceField
+				form={form}
+				name="personId"
+				label={t('policy.insured')}
+				options={persons.map((person) => ({ value: person.id, label: nameOf(person) }))}
+			/>
+			<MoneyField form={form} name="monthlyPremium" label={t('fields.monthlyPremium')} optional />
+			<TextField
+				form={form}
+				name="endDate"
+				label={t('manual.endDate')}
+				hint={t('manual.endDateHint')}
+				inputMode="numeric"
+				optional
+			/>
+			{fields.map((field, index) => (
+				<View key={field.id} className="gap-4">
+					<Divider />
+					<View className="flex-row flex-wrap items-center justify-between">
+						<Text variant="heading" level={3}>
+							{t('manual.line', { number: index + 1 })}
+						</Text>
+						{fields.length > 1 && (
+							<Button
+								variant="danger"
+								size="small"
+								label={t('common:delete')}
+								aria-label={t('manual.removeLine', { number: index + 1 })}
+								onPress={() => remove(index)}
+							/>
+						)}
+					</View>
+					<TextField form={form} name={`coverages.${index}.name`} label={t('manual.lineName')} />
+					<CoverKindFields form={form} prefix={`coverages.${index}.`} />
+				</View>
+			))}
+			{fields.length < MAX_MANUAL_LINES && (
+				<Button
+					variant="secondary"
+					icon={Plus}
+					label={t('manual.addLine')}
+					onPress={() => append(BLANK_LINE)}
+				/>
+			)}
+		</FormSheet>
+	);
+}

@@ -1,0 +1,136 @@
+import { UNASSIGNED } from '@insurance-claims/domain/coverage/policies';
+import { router, useLocalSearchParams } from 'expo-router';
+import Files from 'lucide-react-native/icons/files';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useHousehold } from '@/api/coverage';
+import { Badge, Button, ChipGroup, EmptyState, QueryView, Row, Screen, Text, Widget } from '@/components/ui';
+import { ConsentInvitation, ConsentRecord } from './Consent';
+import { UnknownNames } from './InsuredNames';
+import { InsurerList, RefreshButton } from './Insurers';
+import { POLICY_TONES } from './looks';
+import { ManualPolicySheet } from './ManualPolicySheet';
+import { useWords } from './useWords';
+
+const GROUPINGS = ['insurer', 'person'];
+const insures = (policy, personId) => policy.coverages.some(({ insured }) => insured === personId);
+
+function PolicyRow({ policy, note }) {
+	const { t, words } = useWords();
+	const premium =
+		policy.status === 'active' &&
+		policy.monthlyPremium > 0 &&
+		t('policies.monthly', { amount: policy.monthlyPremium });
+	return (
+		<Row
+			title={policy.productName}
+			subtitle={[note, premium, t('policies.riders', { count: policy.coverages.length })]
+				.filter(Boolean)
+				.join(' · ')}
+			trailing={<Badge tone={POLICY_TONES[policy.status]} label={words.statuses[policy.status]} />}
+			href={`/coverage/policies/${policy.id}`}
+			chevron
+		/>
+	);
+}
+
+function ByInsurer({ household: { policies, persons } }) {
+	const { t, format, nameOf } = useWords();
+	const insuredIn = ({ coverages }) => {
+		const names = coverages.map(({ insured, insuredName }) => {
+			const person = persons.find(({ id }) => id === insured);
+			return person ? nameOf(person) : insuredName;
+		});
+		return [...new Set(names)].join(', ');
+	};
+	const groupOf = (policy) => `${policy.source} ${policy.insurer}`;
+	return [...new Set(policies.map(groupOf))].map((group) => {
+		const held = policies.filter((policy) => groupOf(policy) === group);
+		const [{ insurer, source, fetchedAt }] = held;
+		return (
+			<Widget
+				key={group}
+				title={insurer}
+				aside={t(`sources.${source}`, { date: fetchedAt && format.date(fetchedAt) })}
+			>
+				{held.map((policy) => (
+					<PolicyRow key={policy.id} policy={policy} note={insuredIn(policy)} />
+				))}
+			</Widget>
+		);
+	});
+}
+
+function ByPerson({ household: { policies, persons } }) {
+	const { t, nameOf } = useWords();
+	const groups = [
+		...persons.map((person) => [person.id, nameOf(person)]),
+		[UNASSIGNED, t('names.unconfirmed')],
+	];
+	return groups.map(([personId, title]) => {
+		const held = policies.filter((policy) => insures(policy, personId));
+		if (held.length === 0) return null;
+		return (
+			<Widget key={personId} title={title} aside={t('insurers.policyCount', { count: held.length })}>
+				{held.map((policy) => (
+					<PolicyRow key={policy.id} policy={policy} note={policy.insurer} />
+				))}
+			</Widget>
+		);
+	});
+}
+
+function Policies({ household }) {
+	const { t } = useWords();
+	const grouping = useLocalSearchParams().by === 'person' ? 'person' : 'insurer';
+	const [adding, setAdding] = useState(false);
+	const Groups = grouping === 'person' ? ByPerson : ByInsurer;
+	return (
+		<>
+			{household.policies.length === 0 ? (
+				<EmptyState icon={Files} title={t('policies.empty')} message={t('policies.emptyText')} />
+			) : (
+				<ChipGroup
+					label={t('policies.grouping')}
+					options={GROUPINGS.map((value) => ({ value, label: t(`policies.by.${value}`) }))}
+					value={grouping}
+					onChange={(by) => router.setParams({ by })}
+				/>
+			)}
+			{!household.consented && <ConsentInvitation />}
+			<UnknownNames household={household} />
+			<Groups household={household} />
+			<Button
+				variant="secondary"
+				icon={Plus}
+				label={t('manual.add')}
+				needsServer
+				onPress={() => setAdding(true)}
+			/>
+			<Text variant="label" tone="muted" className="-mt-2 text-center">
+				{t('manual.about')}
+			</Text>
+			{household.consented && (
+				<>
+					<InsurerList household={household} />
+					<ConsentRecord consentedAt={household.consentedAt} />
+				</>
+			)}
+			{adding && <ManualPolicySheet household={household} onClose={() => setAdding(false)} />}
+		</>
+	);
+}
+
+export function PoliciesScreen() {
+	const { t } = useWords();
+	const query = useHousehold();
+	return (
+		<Screen
+			title={t('policies.title')}
+			actions={query.data?.consented && <RefreshButton household={query.data} />}
+			onRefresh={query.refetch}
+		>
+			<QueryView query={query}>{(household) => <Policies household={household} />}</QueryView>
+		</Screen>
+	);
+}

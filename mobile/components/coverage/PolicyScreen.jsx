@@ -1,0 +1,124 @@
+import { linesOfPolicy } from '@insurance-claims/domain/coverage/household';
+import { describeTerm } from '@insurance-claims/domain/coverage/wording';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useHousehold, useRemovePolicy } from '@/api/coverage';
+import { Badge, Button, EmptyState, Fact, goBack, QueryView, Screen, Text, Widget } from '@/components/ui';
+import { LineRow } from './LineRow';
+import { LineSheet } from './LineSheet';
+import { POLICY_TONES } from './looks';
+import { ManualPolicySheet } from './ManualPolicySheet';
+import { RemoveButton } from './RemoveButton';
+import { useWords } from './useWords';
+
+function Facts({ policy }) {
+	const { t, words, format } = useWords();
+	const { source, status, monthlyPremium, fetchedAt } = policy;
+	return (
+		<Widget>
+			<Fact
+				label={t('policy.status')}
+				value={<Badge tone={POLICY_TONES[status]} label={words.statuses[status]} />}
+			/>
+			{source !== 'manual' && <Fact label={t('policy.number')} value={policy.policyNumber} />}
+			{status === 'active' && (
+				<Fact
+					label={t('fields.monthlyPremium')}
+					value={monthlyPremium === null ? t('policy.notInWon') : format.won(monthlyPremium)}
+				/>
+			)}
+			<Fact
+				label={t('policy.source')}
+				value={t(`sources.${source}`, { date: fetchedAt && format.fullDate(fetchedAt) })}
+			/>
+		</Widget>
+	);
+}
+
+function ManualActions({ policy, household }) {
+	const { t } = useWords();
+	const [editing, setEditing] = useState(false);
+	const remove = useRemovePolicy(policy.id);
+	return (
+		<>
+			<Button variant="secondary" label={t('manual.edit')} needsServer onPress={() => setEditing(true)} />
+			<RemoveButton
+				label={t('manual.remove')}
+				title={t('manual.removeTitle')}
+				message={t('manual.removeText')}
+				action={remove}
+				onRemoved={goBack}
+			/>
+			{editing && (
+				<ManualPolicySheet policy={policy} household={household} onClose={() => setEditing(false)} />
+			)}
+		</>
+	);
+}
+
+function Policy({ policy, household }) {
+	const { t, words, language, nameOf } = useWords();
+	const [open, setOpen] = useState(null);
+	const notesOf = (line, person) =>
+		line.counted
+			? [
+					t('policy.countedIn', { category: words.categories[line.category] }),
+					describeTerm(line, person.birthDate, language),
+				]
+			: [words.reasons[line.reason]];
+	return (
+		<>
+			<View>
+				<Text variant="hero" level={2} maxScale={1.3}>
+					{policy.productName}
+				</Text>
+				<Text tone="muted">{policy.insurer}</Text>
+			</View>
+			<Facts policy={policy} />
+			{linesOfPolicy(household, policy).map(({ person, lines }) => (
+				<Widget
+					key={person?.id ?? ''}
+					title={t('policy.riders')}
+					aside={person ? nameOf(person) : t('names.unconfirmed')}
+					link={person ? undefined : { label: t('policy.sayWho'), href: '/family' }}
+				>
+					{lines.map((line, index) => (
+						<LineRow key={index} line={line} notes={notesOf(line, person)} onPress={() => setOpen(line)} />
+					))}
+				</Widget>
+			))}
+			{policy.source === 'manual' ? (
+				<ManualActions policy={policy} household={household} />
+			) : (
+				<Text variant="label" tone="muted">
+					{t('policy.tapToCorrect')}
+				</Text>
+			)}
+			{policy.source === 'own' && (
+				<Button variant="secondary" label={t('policy.openContract')} href={`/contracts/${policy.id}`} />
+			)}
+			{open && <LineSheet line={open} household={household} onClose={() => setOpen(null)} />}
+		</>
+	);
+}
+
+export function PolicyScreen() {
+	const { t } = useWords();
+	const { id } = useLocalSearchParams();
+	const query = useHousehold();
+	const policy = query.data?.policies.find((each) => each.id === id);
+	const gone = {
+		title: t('policy.gone'),
+		action: { label: t('policies.title'), href: '/coverage/policies' },
+	};
+	return (
+		<Screen title={t('policy.title')} onRefresh={query.refetch}>
+			<QueryView query={query}>
+				{(household) =>
+					policy ? <Policy policy={policy} household={household} /> : <EmptyState {...gone} />
+				}
+			</QueryView>
+		</Screen>
+	);
+}

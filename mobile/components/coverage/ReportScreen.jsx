@@ -1,0 +1,109 @@
+import { useLocalSearchParams } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { useDiagnoses, useDiagnosis } from '@/api/diagnoses';
+import ReportAdvice from '@/components/consultation/ReportAdvice';
+import { EmptyState, Fact, IconButton, QueryView, Row, Screen, Text, Widget } from '@/components/ui';
+import { Sheet } from '@/components/ui/Sheet';
+import { CategoryWorking } from './CategoryWorking';
+import { CoverageBars } from './CoverageBars';
+import { ExpertButton } from './ExpertButton';
+import { Findings } from './Findings';
+import { PdfSheet } from './PdfSheet';
+import { useWords } from './useWords';
+import { SmallPrint, Verdict } from './Verdict';
+
+function Inputs({ report: { person, guidelineVersion } }) {
+	const { t, words } = useWords();
+	const stated = (field, text) =>
+		person.assumed.includes(field) ? t('report.assumed', { value: text }) : text;
+	return (
+		<Widget title={t('report.inputs')}>
+			<Fact label={t('fields.age')} value={t('report.age', { age: person.age })} />
+			{person.isAdult && (
+				<>
+					<Fact
+						label={t('fields.annualIncome')}
+						value={stated('annualIncome', words.won(person.annualIncome))}
+					/>
+					<Fact
+						label={t('fields.dependants')}
+						value={stated('dependants', t('targets.people', { count: person.dependants }))}
+					/>
+					<Fact label={t('fields.debt')} value={stated('debt', words.won(person.debt))} />
+				</>
+			)}
+			<Fact label={t('fields.guideline')} value={guidelineVersion} />
+		</Widget>
+	);
+}
+
+function Report({ report, onPdf }) {
+	const { t, words, format } = useWords();
+	const [category, setCategory] = useState(null);
+	const canCompare = useDiagnoses({ personId: report.personId }).items.length > 1;
+	return (
+		<>
+			<Text variant="label" tone="muted" className="-mb-3">
+				{`${report.personName} · ${format.dateTime(report.createdAt)}`}
+			</Text>
+			<Verdict report={report} />
+			<ReportAdvice diagnosisId={report.id} />
+			<Widget title={t('ifIll')} aside={format.date(report.asOf)}>
+				<CoverageBars
+					perCategory={report.perCategory}
+					actionFor={(chosen) => ({ onPress: () => setCategory(chosen) })}
+				/>
+			</Widget>
+			<Findings report={report} />
+			<Widget>
+				{canCompare && (
+					<Row icon={GitCompareArrows} title={t('compare.title')} href={`/reports/compare?id=${report.id}`} />
+				)}
+				<Row icon={HeartPulse} title={t('other.title')} onPress={() => setCategory('other')} />
+				<Row icon={FileText} title={t('pdf.title')} onPress={onPdf} />
+			</Widget>
+			<Inputs report={report} />
+			<SmallPrint report={report}>{t('report.frozen')}</SmallPrint>
+			{category && (
+				<Sheet
+					title={t('category.title', { category: words.categories[category] })}
+					onClose={() => setCategory(null)}
+				>
+					<CategoryWorking report={report} category={category} />
+				</Sheet>
+			)}
+		</>
+	);
+}
+
+export function ReportScreen() {
+	const { t } = useWords();
+	const query = useDiagnosis(useLocalSearchParams().id);
+	const [pdfOpen, setPdfOpen] = useState(false);
+	const isGone = query.error?.status === 404;
+	const report = isGone ? undefined : query.data;
+	const openPdf = () => setPdfOpen(true);
+	return (
+		<Screen
+			title={t('report.title')}
+			actions={report && <IconButton icon={Share} label={t('pdf.share')} onPress={openPdf} />}
+			footer={report && <ExpertButton report={report} />}
+			onRefresh={query.refetch}
+		>
+			{isGone ? (
+				<EmptyState
+					title={t('report.gone')}
+					message={t('report.goneText')}
+					action={{ label: t('reports.toCoverage'), href: '/coverage' }}
+				/>
+			) : (
+				<QueryView query={query}>{() => <Report report={report} onPdf={openPdf} />}</QueryView>
+			)}
+			{report && pdfOpen && <PdfSheet report={report} onClose={() => setPdfOpen(false)} />}
+		</Screen>
+	);
+}

@@ -1,0 +1,38 @@
+import { standing } from '@insurance-claims/domain/coverage/categories';
+import { describeVerdict } from '@insurance-claims/domain/coverage/wording';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import { useDiagnoses } from '@/api/diagnoses';
+import { Row, Screen, Segments } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
+import { STANDING_TONES } from './looks';
+import { useWords } from './useWords';
+
+export function ReportsScreen() {
+	const { t, words, format, language } = useWords();
+	const query = useDiagnoses();
+	return (
+		<Screen title={t('reports.title')} scroll={false}>
+			<PagedList
+				query={query}
+				empty={{
+					icon: FileClock,
+					title: t('reports.empty'),
+					message: t('reports.emptyText'),
+					action: { label: t('reports.toCoverage'), href: '/coverage' },
+				}}
+				renderItem={({ id, personName, createdAt, perCategory, ownOnly }) => (
+					<Row
+						className="py-2.5"
+						title={describeVerdict(perCategory, language)}
+						subtitle={[personName, format.dateTime(createdAt), ownOnly && words.ownOnly]
+							.filter(Boolean)
+							.join(' · ')}
+						href={`/reports/${id}`}
+					>
+						<Segments tones={perCategory.map((row) => STANDING_TONES[standing(row)])} />
+					</Row>
+				)}
+			/>
+		</Screen>
+	);
+}

@@ -1,0 +1,27 @@
+import CircleHelp from 'lucide-react-native/icons/circle-question-mark';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Copy from 'lucide-react-native/icons/copy';
+import Repeat from 'lucide-react-native/icons/repeat';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import UserSearch from 'lucide-react-native/icons/user-search';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { CONTRACT_STATUS_TONES } from '@/constants/tones';
+
+export const STANDING_TONES = { enough: 'success', short: 'warning', none: 'danger' };
+
+export const POLICY_TONES = { ...CONTRACT_STATUS_TONES, matured: 'muted' };
+
+export const FINDING_LOOKS = {
+	gap: { icon: ShieldAlert, tone: 'warning' },
+	duplicateIndemnity: { icon: Copy, tone: 'warning' },
+	endsSoon: { icon: TrendingDown, tone: 'warning' },
+	premiumBurden: { icon: Wallet, tone: 'warning' },
+	lapsed: { icon: CirclePause, tone: 'danger' },
+	renewable: { icon: Repeat, tone: 'link' },
+	endsLater: { icon: TrendingDown, tone: 'link' },
+	unassigned: { icon: UserSearch, tone: 'link' },
+	unclassified: { icon: CircleHelp, tone: 'link' },
+	staleInsurer: { icon: CloudOff, tone: 'warning' },
+};

@@ -1,0 +1,17 @@
+import { useRefreshPolicies } from '@/api/coverage';
+import { toast } from '@/components/ui';
+import { useWords } from './useWords';
+
+/** Returns `refresh(renew?)`. Failures of single insurers show beside their names, not in a toast. */
+export function useRefreshInsurers() {
+	const { t } = useWords();
+	const { mutate } = useRefreshPolicies({
+		onError: (error) => toast.error(error),
+		onSuccess({ asked, insurers }) {
+			if (insurers.some(({ stale }) => stale)) return;
+			if (asked.length === 0) toast.info(t('insurers.upToDate'));
+			else toast.success(t('insurers.refreshed'));
+		},
+	});
+	return (renew = []) => mutate(renew);
+}
