@@ -22,9 +22,10 @@ function describeIssue({ path, message, input }) {
 	return `  ${field.slice(1) || 'the file'}: ${cause}${found}`;
 }
 
-function readText(path, encoding) {
+/** A file's text, strictly in the named encoding. */
+export function readText(path, encoding, maxBytes = MAX_BYTES) {
 	if (statSync(path).isDirectory()) throw new UsageError(`${path} is a folder, not a file.`);
-	if (statSync(path).size > MAX_BYTES) throw new UsageError(`${path} is over 20 MB.`);
+	if (statSync(path).size > maxBytes) throw new UsageError(`${path} is over ${maxBytes / 1024 / 1024} MB.`);
 	const bytes = readFileSync(path);
 	try {
 		return new TextDecoder(encoding, { fatal: true }).decode(bytes);

@@ -116,7 +116,7 @@ export function personRoutes(app, ctx) {
 				});
 			} catch (error) {
 				if (error.code !== FOREIGN_KEY_VIOLATION) throw error;
-				throw new Refusal(409, 'person_in_use', 'A claim or an application names this person.');
+				throw new Refusal(409, 'person_in_use', 'A claim names this person.');
 			}
 			return reply.code(204).send();
 		},

@@ -5,7 +5,7 @@ const plusDebt = (debt) => (debt > 0 ? ` + 부채 ${won(debt)}` : '');
 
 const categories = {
 	death: '사망',
-	cancer: '암 진단',
+	cancer: '암',
 	hospital: '입원',
 	surgery: '수술',
 	disability: '후유장해',

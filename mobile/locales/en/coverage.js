@@ -192,7 +192,8 @@ export default {
 		relation: 'Relation',
 		remove: 'Remove',
 		removeTitle: 'Remove {{name}}?',
-		removeText: 'Their reports, and the policies that you added for them, are deleted too.',
+		removeText:
+			'Their reports, health applications and readings, and the policies that you added for them, are deleted too.',
 	},
 	relations: { self: 'Myself', spouse: 'Spouse', child: 'Child', parent: 'Parent', other: 'Other relative' },
 	sexes: { female: 'Female', male: 'Male' },
@@ -274,7 +275,7 @@ export default {
 		daily_amount_too_large: 'Enter what is paid for one day: ₩1,000,000 at most.',
 		person_exists: 'Someone with this name and birth date is already in your family.',
 		person_on_record: 'These details come from a contract, so please ask us in chat to change them.',
-		person_in_use: 'This person cannot be removed, because a claim or an application names them.',
+		person_in_use: 'This person cannot be removed, because a claim names them.',
 		family_too_large: 'You can add 15 family members at most.',
 		too_many_policies: 'You can add 30 policies at most.',
 	},
