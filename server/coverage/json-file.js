@@ -10,11 +10,14 @@ const CAUSES = {
 	too_long: 'is too long',
 	invalid_number: 'must be a whole number from 0 to 20',
 	invalid_date: 'must be a real date, year first, such as 1988-07-01',
+	invalid_month: 'must be a month, year first, such as 2027-01',
+	invalid_debit_day: 'must be 5, 15 or 25',
 	invalid_amount: 'must be whole won, 0 or more, such as 30000000 or "3,000만"',
 	amount_too_large: 'is over 1,000,000,000,000 won',
 };
 
-function describeIssue({ path, message, input }) {
+/** One line that names the field, the cause and what was found. */
+export function describeIssue({ path, message, input }) {
 	const field = path.map((step) => (typeof step === 'number' ? `[${step}]` : `.${step}`)).join('');
 	const isShown = ['string', 'number', 'boolean'].includes(typeof input);
 	const found = isShown ? ` (found ${JSON.stringify(input).slice(0, 60)})` : '';

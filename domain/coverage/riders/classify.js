@@ -55,6 +55,7 @@ function categoryOf(tags) {
 	if (has('stay')) return 'hospital';
 	if (has('outpatient') && !has('benefitSchedule')) return 'other';
 	if (has('daily') && !has('treatment')) return 'hospital';
+	if (has('room') || (has('carer') && !['diagnosis', 'instalments', 'specific'].some(has))) return 'hospital';
 	if (has('cancer')) return 'cancer';
 	if (has('benefitSchedule') && !has('diagnosis') && (has('uninsuredItem') || !has('treatment'))) {
 		return has('uninsured') || has('illness') || has('accident') ? 'medical' : 'other';

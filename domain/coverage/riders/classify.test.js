@@ -52,6 +52,7 @@ test('names what limits a line', () => {
 		['암진단생활자금', 'cancer', 'instalments'],
 		['질병중환자실입원일당', 'hospital', 'intensiveCare'],
 		['간호·간병통합서비스 질병입원일당', 'hospital', 'carer'],
+		['질병 2~3인실(종합병원)', 'hospital', 'room'],
 		['질병입원일당(181일이상)', 'hospital', 'longStay'],
 		['질병입원일당(요양병원)', 'hospital', 'facility'],
 		['질병수술비(1-7종)(3종)', 'surgery', 'graded'],

@@ -29,7 +29,7 @@ const NUMBER_PHRASES = [
 		(from, to) => (to < 10 ? 'numberedKind' : to === 100 ? rates(from, to) : firstDay(from)),
 	],
 	[
-		/\d+(?:년|세)(?:만기|갱신|납|주기)|\d+년(?:이내|미만)?(?=\d+%|감액)|(?<=갱신형?_?)\d+년|1회|\d형|15세이상/y,
+		/\d+(?:년|세)(?:만기|갱신|납|주기)|\d+년(?:이내|미만)?(?=\d+%|감액)|(?<=갱신형?[_,]?)\d+년|1회|\d형|15세이상/y,
 		() => 'plain',
 	],
 	// A product's edition (2404, 23.01) or its simplified underwriting (3.5.5, 325).
