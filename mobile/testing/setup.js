@@ -1,14 +1,17 @@
 import { cleanup, configure } from '@testing-library/react-native';
+import { Buffer } from 'node:buffer';
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { resetShellFakes } from './device';
 import { resetDevice } from './phone';
 
-/** Reads a `{ uri }` part from the disk, as a phone's networking does. */
+/** Reads a `{ uri }` part, a file or a data URI, as a phone's networking does. */
 globalThis.FormData = class extends globalThis.NodeFormData {
 	append(name, value, ...rest) {
 		if (!value?.uri) return super.append(name, value, ...rest);
-		const bytes = readFileSync(fileURLToPath(value.uri));
+		const bytes = value.uri.startsWith('data:')
+			? Buffer.from(value.uri.split(',')[1], 'base64')
+			: readFileSync(fileURLToPath(value.uri));
 		return super.append(name, new Blob([bytes], { type: value.type }), value.name);
 	}
 };

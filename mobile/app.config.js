@@ -1,0 +1,75 @@
+const { version } = require('./package.json');
+const { ios: texts } = require('./locales/en/system.json');
+
+// An insurer sets its own store identifier, and the host whose https links should open the app.
+const { APP_ID = 'com.example.insuranceclaims', APP_LINK_HOST } = process.env;
+
+// Expo reads this file without Babel, so it cannot import the palette. appConfig.test.js keeps them equal.
+const BLUE = '#0A6FE0';
+const BACKGROUND = '#1C1C1E';
+
+// Expo's template declares these. Its storage permissions stay: up to Android 9, the camera needs them.
+const UNUSED_PERMISSIONS = ['SYSTEM_ALERT_WINDOW', 'RECORD_AUDIO'];
+
+module.exports = {
+	name: texts.CFBundleDisplayName,
+	slug: 'insurance-claims',
+	version,
+	scheme: 'insuranceclaims',
+	icon: './assets/icon.png',
+	userInterfaceStyle: 'automatic',
+	backgroundColor: BACKGROUND,
+	locales: { en: './locales/en/system.json', ko: './locales/ko/system.json' },
+	ios: {
+		bundleIdentifier: APP_ID,
+		supportsTablet: true,
+		infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+		associatedDomains: APP_LINK_HOST && [`applinks:${APP_LINK_HOST}`],
+	},
+	android: {
+		package: APP_ID,
+		// What the app stores is encrypted under a key that never leaves the phone, so a backup is useless.
+		allowBackup: false,
+		adaptiveIcon: {
+			foregroundImage: './assets/adaptive-icon.png',
+			monochromeImage: './assets/adaptive-icon.png',
+			backgroundColor: BLUE,
+		},
+		blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
+		intentFilters: APP_LINK_HOST && [
+			{
+				action: 'VIEW',
+				autoVerify: true,
+				category: ['BROWSABLE', 'DEFAULT'],
+				data: [{ scheme: 'https', host: APP_LINK_HOST }],
+			},
+		],
+	},
+	web: { output: 'single', bundler: 'metro', favicon: './assets/favicon.png' },
+	plugins: [
+		['expo-router', { sitemap: false }],
+		['expo-splash-screen', { image: './assets/splash.png', imageWidth: 96, backgroundColor: BACKGROUND }],
+		['expo-localization', { supportedLocales: ['ko', 'en'] }],
+		['expo-notifications', { icon: './assets/notification.png', color: BLUE }],
+		['expo-secure-store', { faceIDPermission: texts.NSFaceIDUsageDescription }],
+		['expo-local-authentication', { faceIDPermission: texts.NSFaceIDUsageDescription }],
+		[
+			'expo-image-picker',
+			{
+				cameraPermission: texts.NSCameraUsageDescription,
+				photosPermission: texts.NSPhotoLibraryUsageDescription,
+				microphonePermission: false,
+			},
+		],
+		[
+			'expo-location',
+			{
+				locationWhenInUsePermission: texts.NSLocationWhenInUseUsageDescription,
+				locationAlwaysPermission: false,
+				locationAlwaysAndWhenInUsePermission: false,
+				motionUsagePermission: false,
+			},
+		],
+	],
+	experiments: { reactCompiler: true },
+};

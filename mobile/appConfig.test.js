@@ -1,0 +1,94 @@
+import { execFileSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { PALETTES } from '@/constants/palette';
+import en from '@/locales/en/system.json';
+import ko from '@/locales/ko/system.json';
+import { dependencies } from './package.json';
+
+const ANDROID_ASKS = {
+	camera: ['CAMERA'],
+	photos: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'],
+	notifications: ['POST_NOTIFICATIONS'],
+	location: ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION'],
+	biometrics: ['USE_BIOMETRIC', 'USE_FINGERPRINT'],
+};
+// Android grants these at install, without a question.
+const NEVER_ASKED = [
+	'INTERNET',
+	'ACCESS_NETWORK_STATE',
+	'ACCESS_WIFI_STATE',
+	'VIBRATE',
+	'RECEIVE_BOOT_COMPLETED',
+];
+
+let config;
+
+beforeAll(() => {
+	const env = {
+		...process.env,
+		EXPO_OFFLINE: '1',
+		EXPO_NO_TELEMETRY: '1',
+		APP_LINK_HOST: 'app.insurer.example',
+	};
+	const args = [require.resolve('expo/bin/cli'), 'config', '--type', 'introspect', '--json'];
+	config = JSON.parse(execFileSync(process.execPath, args, { cwd: __dirname, env }));
+});
+
+/** What a library adds when Gradle merges its manifest into the app's. */
+function declaredBy(library) {
+	const manifest = require.resolve
+		.paths(library)
+		.map((folder) => join(folder, library, 'android/src/main/AndroidManifest.xml'))
+		.find(existsSync);
+	return manifest ? (readFileSync(manifest, 'utf8').match(/android\.permission\.\w+/g) ?? []) : [];
+}
+
+test('Android is asked only for camera, photos, notifications, foreground location and biometrics', () => {
+	const own = config._internal.modResults.android.manifest.manifest['uses-permission'].map(({ $ }) => $);
+	const removed = own
+		.filter((entry) => entry['tools:node'] === 'remove')
+		.map((entry) => entry['android:name']);
+	const libraries = [...Object.keys(dependencies), ...config._internal.autolinkedModules];
+	const asked = [...own.map((entry) => entry['android:name']), ...libraries.flatMap(declaredBy)]
+		.filter((name) => !removed.includes(name))
+		.map((name) => name.replace('android.permission.', ''))
+		.filter((name) => !NEVER_ASKED.includes(name));
+	expect(new Set(asked)).toEqual(new Set(Object.values(ANDROID_ASKS).flat()));
+});
+
+test('iOS is asked for the same, with a reason in both languages, and for nothing in the background', () => {
+	const { infoPlist } = config._internal.modResults.ios;
+	const asked = Object.keys(infoPlist).filter((key) => key.endsWith('UsageDescription'));
+	expect(asked.sort()).toEqual([
+		'NSCameraUsageDescription',
+		'NSFaceIDUsageDescription',
+		'NSLocationWhenInUseUsageDescription',
+		'NSPhotoLibraryUsageDescription',
+	]);
+	for (const key of asked) {
+		expect(infoPlist[key]).toBe(en.ios[key]);
+		expect(ko.ios[key]).toMatch(/[가-힣]/);
+	}
+	expect(infoPlist.UIBackgroundModes).toBeUndefined();
+});
+
+test("the app's scheme and the insurer's host open it on both platforms", () => {
+	const { ios, android } = config._internal.modResults;
+	expect(ios.infoPlist.CFBundleURLTypes[0].CFBundleURLSchemes).toContain('insuranceclaims');
+	expect(ios.entitlements['com.apple.developer.associated-domains']).toEqual([
+		'applinks:app.insurer.example',
+	]);
+	const filters = android.manifest.manifest.application[0].activity[0]['intent-filter'];
+	expect(filters.flatMap(({ data = [] }) => data.map(({ $ }) => $))).toEqual(
+		expect.arrayContaining([
+			{ 'android:scheme': 'insuranceclaims' },
+			{ 'android:scheme': 'https', 'android:host': 'app.insurer.example' },
+		]),
+	);
+});
+
+test("the icon and splash wear the palette's colours", () => {
+	expect(config.backgroundColor).toBe(PALETTES.dark.background);
+	expect(config.android.adaptiveIcon.backgroundColor).toBe(PALETTES.dark.primary);
+});
