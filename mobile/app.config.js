@@ -2,7 +2,8 @@ const { version } = require('./package.json');
 const { ios: texts } = require('./locales/en/system.json');
 
 // An insurer sets its own store identifier, and the host whose https links should open the app.
-const { APP_ID = 'com.example.insuranceclaims', APP_LINK_HOST } = process.env;
+const APP_ID = process.env.APP_ID ?? 'com.example.insuranceclaims';
+const APP_LINK_HOST = process.env.APP_LINK_HOST;
 
 // Expo reads this file without Babel, so it cannot import the palette. appConfig.test.js keeps them equal.
 const BLUE = '#0A6FE0';

@@ -37,9 +37,8 @@ beforeAll(() => {
 
 /** What a library adds when Gradle merges its manifest into the app's. */
 function declaredBy(library) {
-	const manifest = require.resolve
-		.paths(library)
-		.map((folder) => join(folder, library, 'android/src/main/AndroidManifest.xml'))
+	const manifest = ['.', '..']
+		.map((folder) => join(__dirname, folder, 'node_modules', library, 'android/src/main/AndroidManifest.xml'))
 		.find(existsSync);
 	return manifest ? (readFileSync(manifest, 'utf8').match(/android\.permission\.\w+/g) ?? []) : [];
 }

@@ -9,6 +9,15 @@ export function applyAppearance({ scheme, language }) {
 		root.style.setProperty(name, value);
 }
 
+let claims = [];
+
+/** Returns a function that takes the title back, as when the lock screen leaves the one under it. */
 export function setWindowTitle(title) {
+	const claim = { title };
+	claims.push(claim);
 	document.title = title;
+	return () => {
+		claims = claims.filter((other) => other !== claim);
+		if (claims.length > 0) document.title = claims.at(-1).title;
+	};
 }
