@@ -8,48 +8,40 @@ export const MAX_DOCUMENTS_PER_ROUND = 10;
 export const MAX_DRAFTS = 20;
 export const MAX_HOSPITAL_LENGTH = 100;
 
-/** What a customer fills in. A draft also remembers its `step`. */
-export const CONTENT_FIELDS = [
-	'contractId',
-	'insuredId',
-	'incidentType',
-	'incidentDate',
-	'hospital',
-	'diagnosisCode',
-	'bankAccountId',
-	'requestedAmount',
-];
-
-const REQUIRED_FIELDS = {
+/** What a customer fills in, each with the step that asks for it. A draft also remembers its `step`. */
+export const STEP_OF = {
 	contractId: STEP.insured,
 	insuredId: STEP.insured,
 	incidentType: STEP.incident,
 	incidentDate: STEP.incident,
+	hospital: STEP.treatment,
+	diagnosisCode: STEP.treatment,
 	documents: STEP.documents,
 	bankAccountId: STEP.payout,
+	requestedAmount: STEP.payout,
 };
 
-/** What a draft still lacks, in the wizard's order, as `{ field, step }`. */
+export const CONTENT_FIELDS = Object.keys(STEP_OF).filter((field) => field !== 'documents');
+export const OPTIONAL_FIELDS = ['hospital', 'diagnosisCode', 'requestedAmount'];
+
+/** The fields that a draft still lacks, in the wizard's order. */
 export function missingParts(draft, documentCount) {
 	const given = { ...draft, documents: documentCount };
-	return Object.entries(REQUIRED_FIELDS)
-		.filter(([field]) => !given[field])
-		.map(([field, step]) => ({ field, step }));
+	return Object.keys(STEP_OF).filter((field) => !given[field] && !OPTIONAL_FIELDS.includes(field));
 }
+
+/** The last day of cover, if there is one: when the contract lapsed or was terminated, or its term ends. */
+const lastCoveredDay = ({ endedOn, endDate }) => endedOn ?? endDate ?? null;
 
 /**
  * Why this date cannot be claimed for, or null. Cover is judged on the day of the incident, so a
  * contract that has lapsed since still pays.
- * @param {object} [contract] `endDate` is its term's last day; `endedOn` is the first day without cover
- *   of one that lapsed or was terminated.
  */
 export function incidentDateProblem(incidentDate, contract, today) {
 	if (incidentDate > today) return 'future_date';
 	if (!contract) return null;
 	if (incidentDate < contract.startDate) return 'before_cover';
-	if (contract.endedOn && incidentDate >= contract.endedOn) return 'after_cover';
-	if (contract.endDate && incidentDate > contract.endDate) return 'after_cover';
-	return null;
+	return incidentDate > (lastCoveredDay(contract) ?? today) ? 'after_cover' : null;
 }
 
 /** The right to claim usually expires after three years. Staff decide, so this only warns. */

@@ -3,7 +3,7 @@
 /** Roughly where a resident card that fills the frame has the number's back digits. */
 export const FIRST_MASK = { x: 0.25, y: 0.38, width: 0.32, height: 0.14 };
 
-const SMALLEST = { width: 0.1, height: 0.04 };
+const SMALLEST = 0.04;
 const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
 
 /** Centres the mask on a point, as far as the photo's edges allow. */
@@ -20,12 +20,16 @@ export function moveMask(mask, right, down) {
 	return centreMask(mask, x + right, y + down);
 }
 
-/** Grows or shrinks about the centre. */
-export function scaleMask(mask, factor) {
-	const width = clamp(mask.width * factor, SMALLEST.width, 1);
-	const height = clamp(mask.height * factor, SMALLEST.height, 1);
-	return centreMask({ width, height }, ...centreOf(mask));
+function resize(mask, width, height) {
+	const size = { width: clamp(width, SMALLEST, 1), height: clamp(height, SMALLEST, 1) };
+	return centreMask(size, ...centreOf(mask));
 }
+
+export const scaleMask = (mask, factor) => resize(mask, mask.width * factor, mask.height * factor);
+
+/** A quarter turn, for a card that lies on its side in the photo. */
+export const turnMask = (mask, { width, height }) =>
+	resize(mask, (mask.height * height) / width, (mask.width * width) / height);
 
 /** The pixels to overwrite, rounded outwards. `right` and `bottom` are exclusive. */
 export const maskPixels = (mask, { width, height }) => ({

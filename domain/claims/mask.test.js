@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { centreMask, FIRST_MASK, maskPixels, moveMask, scaleMask } from './mask.js';
+import { centreMask, FIRST_MASK, maskPixels, moveMask, scaleMask, turnMask } from './mask.js';
 
 const between = (min, max) => fc.double({ min, max, noNaN: true });
 const gesture = fc.oneof(
 	fc.tuple(between(-1, 2), between(-1, 2)).map((point) => (mask) => centreMask(mask, ...point)),
 	fc.tuple(between(-1, 1), between(-1, 1)).map((shift) => (mask) => moveMask(mask, ...shift)),
+	fc.constant((mask) => turnMask(mask, { width: 400, height: 300 })),
 	between(0.1, 5).map((factor) => (mask) => scaleMask(mask, factor)),
 );
 const size = fc.record({

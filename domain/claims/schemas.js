@@ -1,7 +1,14 @@
 import { z } from 'zod';
 import { choiceField, dateField, idField, lineField, optional, textField, wonField } from '../fields.js';
 import { readDiagnosisCode } from './diagnosis-code.js';
-import { DOCUMENT_KINDS, INCIDENT_TYPES, MAX_HOSPITAL_LENGTH, STEP } from './draft.js';
+import {
+	DOCUMENT_KINDS,
+	INCIDENT_TYPES,
+	incidentDateProblem,
+	MAX_HOSPITAL_LENGTH,
+	OPTIONAL_FIELDS,
+	STEP,
+} from './draft.js';
 
 const diagnosisCodeField = lineField(20)
 	.refine(readDiagnosisCode, 'invalid_diagnosis_code')
@@ -25,6 +32,17 @@ export const draftFields = Object.fromEntries(
 	Object.entries(FIELDS).map(([name, field]) => [name, optional(field)]),
 );
 
+/** What one step of the wizard needs before it goes on. */
+export function stepSchema(names, { contract, today }) {
+	const fieldOf = (name) => (OPTIONAL_FIELDS.includes(name) ? draftFields[name] : FIELDS[name]);
+	return z
+		.object(Object.fromEntries(names.map((name) => [name, fieldOf(name)])))
+		.superRefine(({ incidentDate }, context) => {
+			const message = incidentDate && incidentDateProblem(incidentDate, contract, today);
+			if (message) context.addIssue({ code: 'custom', path: ['incidentDate'], message });
+		});
+}
+
 const step = z.int('invalid_step').min(STEP.insured, 'invalid_step').max(STEP.payout, 'invalid_step');
 const version = z.int('invalid_version').min(1, 'invalid_version');
 
@@ -43,7 +61,7 @@ export const draftEditsSchema = z.strictObject({
 
 export const submitSchema = z.strictObject({ version: version.optional() });
 
-export const documentKindField = choiceField(DOCUMENT_KINDS);
+export const uploadSchema = z.object({ kind: choiceField(DOCUMENT_KINDS), id: idField.optional() });
 
 /** What claims staff may do to a claim, by the state that it leads to. */
 export const staffMoveSchema = z.discriminatedUnion(

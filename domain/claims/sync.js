@@ -16,3 +16,17 @@ export function changedElsewhere({ saved, edits, unanswered }, theirs) {
 /** The edits that the server has not confirmed: those made or changed after `sent` left. */
 export const editsSince = (edits, sent) =>
 	Object.fromEntries(Object.entries(edits).filter(([field, value]) => sent[field] !== value));
+
+const RULED_FIELDS = ['contractId', 'insuredId', 'incidentDate', 'bankAccountId'];
+
+/** Whether these edits make a refused save worth another try. A conflict or a lost draft needs an answer. */
+export const mayResolve = (problemCode, edits) =>
+	!['version_conflict', 'draft_gone'].includes(problemCode) && RULED_FIELDS.some((field) => field in edits);
+
+/** The draft as its customer sees it: the unsent edits over the copy that they were made on. */
+export function withEdits(id, serverCopy, local) {
+	const edits = local?.edits ?? {};
+	const base = (Object.keys(edits).length > 0 ? local.saved : serverCopy) ?? local?.saved ?? serverCopy;
+	const documents = (serverCopy ?? base)?.documents ?? [];
+	return { id, state: 'draft', step: 1, documentRound: 1, ...base, ...edits, documents };
+}

@@ -1,4 +1,5 @@
 import { incidentDateProblem } from '../../domain/claims/draft.js';
+import { requireVerifiedAccount } from '../contracts/bank-accounts.js';
 import { Refusal } from '../core/errors.js';
 import { findOwned } from '../core/ownership.js';
 
@@ -7,7 +8,6 @@ const MESSAGES = {
 	before_cover: 'The contract had not started on the incident date.',
 	after_cover: "The contract's cover had ended by the incident date.",
 	not_insured: 'That person is not insured under the contract.',
-	account_not_verified: 'The payout account is not verified.',
 };
 
 const broken = (code, field) => new Refusal(422, code, MESSAGES[code], { field });
@@ -36,7 +36,6 @@ export async function checkClaim(ctx, tx, claim, changed = claim) {
 		if (problem) throw broken(problem, 'incidentDate');
 	}
 	if (claim.bankAccountId && touches('bankAccountId')) {
-		const account = await findOwned(tx, 'bankAccounts', claim.bankAccountId, claim.userId);
-		if (!account.verified) throw broken('account_not_verified', 'bankAccountId');
+		await requireVerifiedAccount(tx, claim.bankAccountId, claim.userId);
 	}
 }

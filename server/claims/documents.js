@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { MAX_DOCUMENTS_PER_ROUND } from '../../domain/claims/draft.js';
 import { takesDocuments } from '../../domain/claims/states.js';
 import { Refusal, notFound } from '../core/errors.js';
@@ -28,8 +29,12 @@ async function openRound(ctx, tx, userId, id) {
 	return claim;
 }
 
-export async function addDocument(ctx, tx, userId, claimId, { kind, file }) {
+/** The app names each photo, so one that is sent again, even weeks later, is stored once. */
+export async function addDocument(ctx, tx, userId, claimId, { id = randomUUID(), kind, file }) {
 	const claim = await openRound(ctx, tx, userId, claimId);
+	const known = await tx.selectFrom('claimDocuments').selectAll().where('id', '=', id).executeTakeFirst();
+	if (known && known.claimId !== claimId) throw notFound();
+	if (known) return known;
 	if ((await countRoundDocuments(tx, claim)) >= MAX_DOCUMENTS_PER_ROUND) {
 		const message = `A claim takes ${MAX_DOCUMENTS_PER_ROUND} images at a time. Remove one first.`;
 		throw new Refusal(422, 'too_many_documents', message);
@@ -38,6 +43,7 @@ export async function addDocument(ctx, tx, userId, claimId, { kind, file }) {
 	return tx
 		.insertInto('claimDocuments')
 		.values({
+			id,
 			claimId,
 			kind,
 			round: claim.documentRound,

@@ -118,14 +118,15 @@ test('a bad upload is named, and leaves the draft and the disk as they were', as
 	assert.deepEqual(await storedFiles(), filesBefore);
 });
 
-test('an upload whose reply was lost is stored once', async () => {
-	const id = await newDraft();
-	const headers = { 'idempotency-key': randomUUID() };
-	const first = await upload(demo, id, { headers });
-	const files = await storedFiles();
-	assert.deepEqual((await upload(demo, id, { headers })).body, first.body);
-	assert.equal((await documentsOf(id)).length, 1);
-	assert.deepEqual(await storedFiles(), files);
+test('an upload whose reply was lost is stored once, by its Idempotency-Key or by its id', async () => {
+	for (const options of [{ headers: { 'idempotency-key': randomUUID() } }, { id: randomUUID() }]) {
+		const id = await newDraft();
+		const first = await upload(demo, id, options);
+		const files = await storedFiles();
+		assert.deepEqual((await upload(demo, id, options)).body, first.body);
+		assert.equal((await documentsOf(id)).length, 1);
+		assert.deepEqual(await storedFiles(), files);
+	}
 });
 
 test('the eleventh image is refused until one is removed', async () => {

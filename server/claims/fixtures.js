@@ -5,8 +5,8 @@ import { uploadForm } from '../testing/helpers.js';
 export const blankImage = (width = 60, height = 40) =>
 	sharp({ create: { width, height, channels: 3, background: '#dddddd' } });
 
-export async function upload(customer, claimId, { bytes, kind = 'receipt', headers } = {}) {
-	const form = uploadForm(bytes ?? (await blankImage().jpeg().toBuffer()), { kind });
+export async function upload(customer, claimId, { bytes, headers, ...fields } = {}) {
+	const form = uploadForm(bytes ?? (await blankImage().jpeg().toBuffer()), { kind: 'receipt', ...fields });
 	return customer.post(`/claims/${claimId}/documents`, form, headers);
 }
 

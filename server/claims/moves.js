@@ -29,7 +29,7 @@ export async function nextClaimNumber(tx, date) {
 }
 
 function refuseIncomplete(claim, documentCount) {
-	const missing = missingParts(claim, documentCount).map(({ field }) => field);
+	const missing = missingParts(claim, documentCount);
 	if (missing.length === 0) return;
 	throw missing.join() === 'documents'
 		? new Refusal(422, 'document_required', 'Add at least one document.', { missing })

@@ -1,11 +1,5 @@
-import { z } from 'zod';
 import { reclaimUntil } from '../../domain/claims/reclaim.js';
-import {
-	documentKindField,
-	draftEditsSchema,
-	newDraftSchema,
-	submitSchema,
-} from '../../domain/claims/schemas.js';
+import { draftEditsSchema, newDraftSchema, submitSchema, uploadSchema } from '../../domain/claims/schemas.js';
 import { claimMachine, FILED_STATES } from '../../domain/claims/states.js';
 import { choiceField, idField } from '../../domain/fields.js';
 import { once } from '../core/idempotency.js';
@@ -22,7 +16,6 @@ import { ownClaims, presentClaim, readClaim, readReclaimSource } from './read.js
 const UPLOAD_RATE = { max: 200, seconds: 3600 };
 
 const listQuery = pageQuery.extend({ state: choiceField([...claimMachine.states, 'filed']).optional() });
-const uploadFields = z.object({ kind: documentKindField });
 
 export function routes(app, ctx) {
 	app.get(
@@ -89,11 +82,11 @@ export function routes(app, ctx) {
 			await findOwned(ctx.db, 'claims', params.id, userId);
 			await takeRate(ctx, `claim-upload:${userId}`, UPLOAD_RATE);
 			const document = await receiveImage(ctx, request, ({ file, fields, fingerprint }) => {
-				const { kind } = parseInput(uploadFields, fields);
+				const given = parseInput(uploadSchema, fields);
 				return once(
 					ctx,
 					request,
-					(tx) => addDocument(ctx, tx, userId, params.id, { kind, file }),
+					(tx) => addDocument(ctx, tx, userId, params.id, { ...given, file }),
 					fingerprint,
 				);
 			});

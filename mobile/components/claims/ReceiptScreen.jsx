@@ -1,0 +1,48 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useTranslation } from 'react-i18next';
+import { useClaim } from '@/api/claims';
+import { Button, Card, EmptyState, QueryView, Screen, Text } from '@/components/ui';
+import { useClaimText } from './useClaimText';
+
+export function ReceiptScreen() {
+	const { t } = useTranslation('claims');
+	const { id } = useLocalSearchParams();
+	const query = useClaim(id);
+	const { line } = useClaimText();
+	return (
+		<Screen
+			title={t('title')}
+			footer={
+				<>
+					<Button label={t('receipt.track')} onPress={() => router.replace(`/claims/${id}`)} />
+					<Button variant="secondary" label={t('receipt.home')} href="/" />
+				</>
+			}
+		>
+			<QueryView query={query}>
+				{(claim) => (
+					<>
+						<EmptyState
+							icon={CircleCheck}
+							tone="success"
+							title={t('receipt.title')}
+							message={t('receipt.message')}
+						/>
+						<Card className="items-center gap-1">
+							<Text variant="label" tone="muted">
+								{t('receipt.numberLabel')}
+							</Text>
+							<Text selectable variant="hero" maxScale={1.5}>
+								{claim.claimNumber}
+							</Text>
+							<Text tone="muted" className="text-center">
+								{line(claim, ['insuredId', 'incidentType', 'incidentDate'])}
+							</Text>
+						</Card>
+					</>
+				)}
+			</QueryView>
+		</Screen>
+	);
+}

@@ -1,0 +1,36 @@
+import { useQuery } from '@tanstack/react-query';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { Image, View } from 'react-native';
+import { Icon } from '@/components/ui';
+import { MediaImage } from '@/components/ui/MediaImage';
+import { cn } from '@/lib/cn';
+import { readKeptPhoto } from '@/lib/storage/keptPhotos';
+
+function KeptImage({ id, label, resizeMode = 'cover', className }) {
+	const { data: source } = useQuery({
+		queryKey: ['keptPhoto', id],
+		queryFn: () => readKeptPhoto(id),
+		staleTime: Infinity,
+		gcTime: 0,
+	});
+	return (
+		<View
+			accessible
+			role="img"
+			aria-label={label}
+			className={cn('items-center justify-center overflow-hidden rounded-lg bg-border', className)}
+		>
+			{source && <Image source={source} resizeMode={resizeMode} style={{ width: '100%', height: '100%' }} />}
+			{source === null && <Icon as={ImageOff} />}
+		</View>
+	);
+}
+
+/** A document, from the server or from this device. `className` sets its size. */
+export function DocumentImage({ document: { id, mediaId, label }, ...props }) {
+	return mediaId ? (
+		<MediaImage mediaId={mediaId} label={label} {...props} />
+	) : (
+		<KeptImage id={id} label={label} {...props} />
+	);
+}

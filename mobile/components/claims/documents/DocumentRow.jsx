@@ -1,0 +1,92 @@
+import { takesDocuments } from '@insurance-claims/domain/claims/states';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { useRemoveDocument } from '@/api/claims';
+import { confirm, IconButton, ProgressBar, Text, toast, Touchable } from '@/components/ui';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useFormat } from '@/hooks/useFormat';
+import { useOnline } from '@/hooks/useOnline';
+import { unqueuePhoto } from '@/lib/claims/photos';
+import { syncClaim, uploadProgress } from '@/lib/claims/sync';
+import { useObservable } from '@/lib/observable';
+import { photoFailureChanged } from '@/store/claimDraftsSlice';
+import { DocumentImage } from './DocumentImage';
+
+function useStatus({ mediaId, uploadedAt, failure, fullName }, progress) {
+	const { t } = useTranslation('claims');
+	const format = useFormat();
+	const errorText = useErrorText();
+	const online = useOnline();
+	if (mediaId) return { text: t('documents.uploaded', { date: format.date(uploadedAt) }), tone: 'muted' };
+	if (progress !== undefined) {
+		return { text: t('documents.uploading', { percent: Math.round(progress * 100) }), tone: 'link' };
+	}
+	const isLost = failure?.code === 'file_lost';
+	if (!isLost && !(failure && online)) return { text: t('documents.waiting'), tone: 'warning' };
+	return {
+		text: errorText({ code: failure.code, details: { name: fullName } }),
+		tone: 'danger',
+		canRetry: !isLost,
+	};
+}
+
+export function DocumentRow({ claim, document, onView }) {
+	const { t } = useTranslation('claims');
+	const dispatch = useDispatch();
+	const removeUploaded = useRemoveDocument(claim.id);
+	const progress = useObservable(uploadProgress)[document.id];
+	const status = useStatus(document, progress);
+	const name = document.label;
+	const isUploaded = Boolean(document.mediaId);
+	const canRemove = isUploaded
+		? takesDocuments(claim.state) && document.round === claim.documentRound
+		: progress === undefined;
+
+	function retry() {
+		dispatch(photoFailureChanged({ id: claim.id, photoId: document.id, failure: null }));
+		// Another failure shows on this row.
+		syncClaim(claim.id).catch(() => {});
+	}
+
+	async function remove() {
+		if (!(await confirm({ title: t('documents.removeTitle'), confirmLabel: t('documents.removeConfirm') })))
+			return;
+		await unqueuePhoto(claim.id, document.id);
+		if (isUploaded) removeUploaded.mutate(document.id, { onError: (error) => toast.error(error) });
+	}
+
+	return (
+		<View className="flex-row items-center">
+			<Touchable
+				aria-label={`${t('documents.view', { name })}, ${status.text}`}
+				className="flex-1 flex-row items-center gap-3 py-1.5"
+				onPress={onView}
+			>
+				<DocumentImage document={document} className="h-14 w-14" />
+				<View className="flex-1 gap-0.5">
+					<Text>{name}</Text>
+					<Text variant="label" tone={status.tone}>
+						{status.text}
+					</Text>
+					{progress !== undefined && !isUploaded && <ProgressBar value={progress} />}
+				</View>
+			</Touchable>
+			{status.canRetry && (
+				<IconButton icon={RotateCw} tone="link" label={t('documents.retry', { name })} onPress={retry} />
+			)}
+			{canRemove && (
+				<IconButton
+					icon={Trash}
+					className="-mr-2"
+					label={t('documents.remove', { name })}
+					needsServer={isUploaded}
+					loading={removeUploaded.isPending}
+					onPress={remove}
+				/>
+			)}
+		</View>
+	);
+}

@@ -1,0 +1,33 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { useTranslation } from 'react-i18next';
+import { useDeleteDraft } from '@/api/claims';
+import { confirm, goBack, IconButton, toast } from '@/components/ui';
+import { discardDraft } from '@/lib/claims/sync';
+
+export function DeleteDraftButton({ draft }) {
+	const { t } = useTranslation('claims');
+	const deletion = useDeleteDraft();
+
+	async function ask() {
+		const question = {
+			title: t('drafts.deleteTitle'),
+			message: t('drafts.deleteMessage'),
+			confirmLabel: t('common:delete'),
+		};
+		if (!(await confirm(question))) return;
+		await discardDraft(draft.id, deletion.mutateAsync).then(() => {
+			goBack();
+			toast.success(t('drafts.deleted'));
+		}, toast.error);
+	}
+
+	return (
+		<IconButton
+			icon={Trash}
+			label={t('drafts.delete')}
+			needsServer={Boolean(draft.version)}
+			loading={deletion.isPending}
+			onPress={ask}
+		/>
+	);
+}

@@ -1,0 +1,99 @@
+import { CONTENT_FIELDS, missingParts, STEP, STEP_OF } from '@insurance-claims/domain/claims/draft';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ApiError } from '@/api/errors';
+import { Button, Screen, Steps, Text } from '@/components/ui';
+import { SubmitButton, useSubmit } from '@/components/ui/forms';
+import { useUnsentWork } from '@/hooks/useClaimDrafts';
+import { useOnline } from '@/hooks/useOnline';
+import { editDraft } from '@/lib/claims/drafts';
+import { useDocuments } from '../documents/useDocuments';
+import { useSendClaim } from '../useSendClaim';
+import { DeleteDraftButton } from './DeleteDraftButton';
+import { PayoutStep } from './PayoutStep';
+import { DocumentsStep, IncidentStep, InsuredStep, insuredUnder, TreatmentStep } from './steps';
+import { SyncNotice } from './SyncNotice';
+import { useDraftForm } from './useDraftForm';
+
+const STEPS = { 1: InsuredStep, 2: IncidentStep, 3: TreatmentStep, 4: DocumentsStep, 5: PayoutStep };
+
+/** A re-claim starts at the documents, so that step also asks for its date. */
+function fieldsOfStep({ step, sourceClaimId, incidentDate }) {
+	if (step !== STEP.documents) return CONTENT_FIELDS.filter((field) => STEP_OF[field] === step);
+	return sourceClaimId || !incidentDate ? ['incidentDate'] : [];
+}
+
+function SaveStatus({ work }) {
+	const { t } = useTranslation('claims');
+	const online = useOnline();
+	const isStuck = !online || work?.problem || work?.photos.some(({ failure }) => failure);
+	return (
+		<Text variant="label" tone="muted">
+			{t(!work ? 'wizard.saved' : isStuck ? 'wizard.savedHere' : 'wizard.saving')}
+		</Text>
+	);
+}
+
+/** One step. `preset` is set until the draft has begun, and holds the answers that were filled in for it. */
+export function Wizard({ draft, preset, contracts, onRestart }) {
+	const { t } = useTranslation('claims');
+	const { id, step } = draft;
+	const work = useUnsentWork(id);
+	const documents = useDocuments(draft);
+	const send = useSendClaim(id, documents);
+	const [names] = useState(() => fieldsOfStep(draft));
+	const contractOf = (contractId) => contracts.find((candidate) => candidate.id === contractId);
+	const contract = contractOf(draft.contractId);
+
+	function save(edits) {
+		// The two go together, or the server would refuse a person who is not on the new contract.
+		const insured = edits.contractId && {
+			insuredId: insuredUnder(contractOf(edits.contractId), draft.insuredId),
+		};
+		editDraft(id, { ...preset, ...edits, ...insured });
+	}
+
+	const form = useDraftForm(draft, names, { contract, save });
+	const isLast = step === STEP.payout;
+	const submission = useSubmit(form, async () => {
+		const missing = missingParts(draft, documents.length);
+		if (step === STEP.documents && missing.includes('documents')) throw new ApiError('document_required');
+		if (!isLast) return save({ step: step + 1 });
+		return missing.length > 0 ? save({ step: STEP_OF[missing[0]] }) : send();
+	});
+	const Step = STEPS[step];
+	const isSettled = submission.error?.code === 'document_required' && documents.length > 0;
+
+	return (
+		<Screen
+			title={t('file')}
+			actions={!preset && <DeleteDraftButton draft={draft} />}
+			footer={
+				<SubmitButton
+					submission={isSettled ? { ...submission, error: null } : submission}
+					needsServer={isLast}
+					label={t(isLast ? 'wizard.submit' : 'wizard.next')}
+				/>
+			}
+		>
+			<View className="gap-2">
+				<Steps current={step} total={STEP.payout} />
+				<View className="flex-row flex-wrap justify-between gap-x-3">
+					<Text variant="label" tone="link" className="font-semibold">
+						{t('drafts.step', { step })}
+					</Text>
+					{!preset && <SaveStatus work={work} />}
+				</View>
+				<Text variant="title" level={2}>
+					{t(`wizard.steps.${step}`)}
+				</Text>
+			</View>
+			{work?.problem && <SyncNotice draft={draft} work={work} onRestart={onRestart} />}
+			<Step {...{ form, names, draft, contract, contracts, documents }} onStep={(to) => save({ step: to })} />
+			{step > STEP.insured && (
+				<Button variant="link" label={t('wizard.back')} onPress={() => save({ step: step - 1 })} />
+			)}
+		</Screen>
+	);
+}

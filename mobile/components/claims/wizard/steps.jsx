@@ -1,0 +1,112 @@
+import { INCIDENT_TYPES, isOldIncident } from '@insurance-claims/domain/claims/draft';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui';
+import { ChoiceField, DateField, TextField } from '@/components/ui/forms';
+import { useFormat } from '@/hooks/useFormat';
+import { DocumentPicker } from '../documents/DocumentPicker';
+import { useClaimText } from '../useClaimText';
+
+const COPIED_FIELDS = [
+	'insuredId',
+	'contractId',
+	'incidentType',
+	'hospital',
+	'diagnosisCode',
+	'bankAccountId',
+];
+
+/** The person to select under a contract: the one already chosen if it insures them, or its only one. */
+export function insuredUnder({ insured }, chosenId) {
+	return insured.find(({ id }) => id === chosenId || insured.length === 1)?.id ?? null;
+}
+
+export function InsuredStep({ form, contract, contracts }) {
+	const { t } = useTranslation('claims');
+	return (
+		<>
+			<ChoiceField
+				form={form}
+				name="contractId"
+				layout="list"
+				label={t('fields.contractId')}
+				options={contracts.map(({ id, productName, status, insured }) => ({
+					value: id,
+					label: productName,
+					description: `${insured.map(({ name }) => name).join(', ')} · ${t(`terms:contractStatus.${status}`)}`,
+				}))}
+			/>
+			{contract && (
+				<ChoiceField
+					form={form}
+					name="insuredId"
+					layout="list"
+					label={t('fields.insuredId')}
+					options={contract.insured.map(({ id, name }) => ({ value: id, label: name }))}
+				/>
+			)}
+		</>
+	);
+}
+
+function IncidentDate({ form, draft: { incidentDate } }) {
+	const { t } = useTranslation('claims');
+	const today = useFormat().today();
+	return (
+		<>
+			<DateField
+				form={form}
+				name="incidentDate"
+				label={t('fields.incidentDate')}
+				max={today}
+				startOpen={!incidentDate}
+			/>
+			{incidentDate && isOldIncident(incidentDate, today) ? (
+				<Banner tone="warning" message={t('wizard.oldIncident')} />
+			) : null}
+		</>
+	);
+}
+
+export function IncidentStep({ form, draft }) {
+	const { t } = useTranslation('claims');
+	const options = INCIDENT_TYPES.map((value) => ({ value, label: t(`terms:incidentType.${value}`) }));
+	return (
+		<>
+			<ChoiceField form={form} name="incidentType" label={t('fields.incidentType')} options={options} />
+			<IncidentDate form={form} draft={draft} />
+		</>
+	);
+}
+
+export function TreatmentStep({ form }) {
+	const { t } = useTranslation('claims');
+	return (
+		<>
+			<TextField optional form={form} name="hospital" label={t('fields.hospital')} autoComplete="off" />
+			<TextField
+				optional
+				form={form}
+				name="diagnosisCode"
+				label={t('fields.diagnosisCode')}
+				hint={t('wizard.diagnosisCodeHint')}
+				autoCapitalize="characters"
+				autoComplete="off"
+				autoCorrect={false}
+			/>
+		</>
+	);
+}
+
+export function DocumentsStep({ form, names, draft, documents }) {
+	const { t } = useTranslation('claims');
+	const { line } = useClaimText();
+	return (
+		<>
+			{draft.sourceClaimId ? (
+				<Banner title={t('wizard.copied')} message={line(draft, COPIED_FIELDS)} />
+			) : null}
+			{names.includes('incidentDate') && <IncidentDate form={form} draft={draft} />}
+			<DocumentPicker claim={draft} documents={documents} path={`/claims/drafts/${draft.id}`} />
+		</>
+	);
+}

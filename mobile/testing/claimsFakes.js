@@ -1,0 +1,72 @@
+// Stand-ins for the phone's picker, image library and cache folder. See testing/camera.js.
+
+jest.mock('expo-image-picker', () => {
+	const { camera } = require('./camera');
+	const answer = (status) => ({ status, granted: status === 'granted' });
+
+	function launch() {
+		const assets = camera.next.splice(0).map(({ name, bytes, width, height }) => {
+			const uri = `file:///cache/${require('node:crypto').randomUUID()}`;
+			camera.cache.set(uri, bytes);
+			return { uri, fileName: name, width, height };
+		});
+		const result = assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+		if (!camera.closesApp) return Promise.resolve(result);
+		Object.assign(camera, { closesApp: false, pendingResult: result });
+		return new Promise(() => {});
+	}
+
+	return {
+		launchCameraAsync: launch,
+		launchImageLibraryAsync: launch,
+		getCameraPermissionsAsync: async () => answer(camera.permissions.camera),
+		getMediaLibraryPermissionsAsync: async () => answer(camera.permissions.album),
+		async requestCameraPermissionsAsync() {
+			if (camera.permissions.camera === 'undetermined') camera.permissions.camera = 'granted';
+			return answer(camera.permissions.camera);
+		},
+		async getPendingResultAsync() {
+			const result = camera.pendingResult;
+			camera.pendingResult = null;
+			return result;
+		},
+	};
+});
+
+// Real pixels through sharp. Like the native library, it applies the EXIF orientation as it loads.
+jest.mock('expo-image-manipulator', () => {
+	const { camera } = require('./camera');
+
+	function manipulate(uri) {
+		let size;
+		const load = () => require('sharp')(camera.cache.get(uri)).autoOrient().resize(size);
+		const context = {
+			release() {},
+			resize(wanted) {
+				size = wanted;
+				return context;
+			},
+			async renderAsync() {
+				const { data, info } = await load().jpeg({ quality: 80 }).toBuffer({ resolveWithObject: true });
+				const { width, height } = info;
+				async function saveAsync() {
+					camera.cache.set(`${uri}.jpg`, data);
+					return { uri: `${uri}.jpg`, width, height, base64: data.toString('base64') };
+				}
+				return { width, height, saveAsync, release() {} };
+			},
+		};
+		return context;
+	}
+
+	return { ImageManipulator: { manipulate }, SaveFormat: { JPEG: 'jpeg' } };
+});
+
+jest.mock('expo-file-system', () => {
+	const { camera } = require('./camera');
+	return {
+		File: function File(uri) {
+			return { exists: camera.cache.has(uri), delete: () => camera.cache.delete(uri) };
+		},
+	};
+});
