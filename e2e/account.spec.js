@@ -111,7 +111,6 @@ test('after ten idle minutes the app locks, and signing in returns to the half-f
 
 test('tabs share one session, and a sign-out while offline is sent later', async ({
 	app,
-	page,
 	context,
 	server,
 }) => {

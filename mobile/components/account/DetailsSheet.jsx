@@ -36,8 +36,8 @@ export function DetailsSheet({ profile, onClose }) {
 		return changed.length > 0 ? sendCode(Object.fromEntries(changed)) : close();
 	});
 
-	async function save({ identityToken }) {
-		await change.mutateAsync({ ...check.changes, identityToken });
+	async function save(changes, { identityToken }) {
+		await change.mutateAsync({ ...changes, identityToken });
 		toast.success(t('profile.saved'));
 		close();
 	}
@@ -52,7 +52,7 @@ export function DetailsSheet({ profile, onClose }) {
 			{check ? (
 				<CodeStep
 					check={check}
-					onPassed={save}
+					onPassed={(proof) => save(check.changes, proof)}
 					onResend={() => sendCode(check.changes)}
 					onEdit={() => setCheck(null)}
 				/>
