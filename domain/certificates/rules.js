@@ -27,3 +27,6 @@ export function deliveryProblem(delivery, { email, address }) {
 	if (delivery === 'email' && !email) return 'no_email';
 	return delivery === 'post' && !address ? 'no_address' : null;
 }
+
+/** Until the tax season ends in May, it is last year's figures that people come for. */
+export const likelyYear = (today) => certificateYears(today)[today.slice(5, 7) <= '05' ? 1 : 0];

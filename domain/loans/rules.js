@@ -55,3 +55,10 @@ export function interestOwed(ledger, rateBp, today) {
 	});
 	return Math.max(0, owed);
 }
+
+/** Whether a contract has anything to show under policy loans. */
+export const hasLoan = (contract) =>
+	contract.loanBalance > 0 || (contract.status !== 'terminated' && contract.loanRate > 0);
+
+/** `0.045` as `4.5%`. */
+export const ratePercent = (rate) => `${Math.round(rate * 10_000) / 100}%`;

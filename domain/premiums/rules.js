@@ -35,3 +35,7 @@ export function changeBlock({ status, nextBillMonth }) {
 	if (status !== 'active' && status !== 'paidUp') return 'contract_not_active';
 	return nextBillMonth ? null : 'no_premiums_left';
 }
+
+/** Whether a contract has anything to show under premium payment. */
+export const hasPremiums = ({ status, cycle, overdueAmount, nextDueDate }) =>
+	status !== 'terminated' && (cycle !== 'single' || overdueAmount > 0 || Boolean(nextDueDate));

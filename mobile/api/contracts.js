@@ -4,7 +4,6 @@ import { useAction } from './useAction';
 import { usePagedQuery } from './usePagedQuery';
 
 export const contractsKey = ['contracts', 'list'];
-export const contractKey = (id) => ['contracts', 'one', id];
 
 // One page holds every contract of any real customer, so a picker needs no paging.
 export const useContracts = () =>
@@ -15,14 +14,11 @@ export const useContracts = () =>
 		meta: { persist: true },
 	});
 
-/** With its coverages. */
-export const useContract = (id) =>
-	useQuery({
-		queryKey: contractKey(id),
-		queryFn: ({ signal }) => getJson(`/contracts/${id}`, { signal }),
-		enabled: Boolean(id),
-		meta: { persist: true },
-	});
+/** Read from the list, so it is there offline whenever the list is. `data` is null for an unknown id. */
+export function useContract(id) {
+	const contracts = useContracts();
+	return { ...contracts, data: contracts.data && (contracts.items.find((one) => one.id === id) ?? null) };
+}
 
 /** "Find my insurance". Gives `{ linked, total }`. */
 export const useLinkContracts = () =>

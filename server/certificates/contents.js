@@ -1,3 +1,4 @@
+import { distinguishingCause } from '../../domain/contracts/coverages.js';
 import { seoulDate, seoulInstant } from '../../domain/dates.js';
 import { exactWon } from '../../domain/money.js';
 import { totalOf } from '../../domain/premiums/rules.js';
@@ -41,10 +42,13 @@ async function subscription(tx, request, words, won) {
 		.orderBy('position')
 		.execute();
 	const end = contract.endDate ?? words.wholeLife;
-	const nameOf = ({ name, code, status }) =>
-		[name, code && `[${code}]`, status && status !== 'active' && `(${words.statuses[status]})`]
-			.filter(Boolean)
-			.join(' ');
+	function nameOf(line) {
+		const notes = [
+			words.causes[distinguishingCause(line, coverages)],
+			line.status !== 'active' && words.statuses[line.status],
+		];
+		return [line.name, ...notes.filter(Boolean).map((note) => `(${note})`)].join(' ');
+	}
 	return {
 		facts: [
 			[words.policyNumber, contract.policyNumber],

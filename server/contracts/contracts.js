@@ -54,6 +54,14 @@ export const selectContracts = (ctx) =>
 		.selectAll()
 		.select((eb) => [
 			insuredOf(eb),
+			// In the list too, so that one cached reply shows every contract in full while offline.
+			jsonArrayFrom(
+				eb
+					.selectFrom('contractCoverages')
+					.select(['id', 'personId', 'name', 'code', 'amount', 'status', 'startDate', 'endDate', 'renewable'])
+					.whereRef('contractId', '=', 'contracts.id')
+					.orderBy('position'),
+			).as('coverages'),
 			billedUpcoming(ctx.today()).as('upcoming'),
 			sql`(
 				select coalesce(sum(amount), 0) from instalments
@@ -67,16 +75,9 @@ export function presentContract(row) {
 	return { ...contract, ...upcomingPremium(row), loanRate: loanRateBp / 10_000 };
 }
 
-/** One contract with its coverages. `where` must hold the caller's right to it. */
-export async function readContract(ctx, where) {
-	const contract = await selectContracts(ctx)
+/** `where` must hold the caller's right to the contract. */
+export const readContract = (ctx, where) =>
+	selectContracts(ctx)
 		.where((eb) => eb.and(where))
-		.executeTakeFirstOrThrow(notFound);
-	const coverages = await ctx.db
-		.selectFrom('contractCoverages')
-		.selectAll()
-		.where('contractId', '=', contract.id)
-		.orderBy('position')
-		.execute();
-	return { ...presentContract(contract), coverages };
-}
+		.executeTakeFirstOrThrow(notFound)
+		.then(presentContract);

@@ -1,1 +1,1 @@
-export {};
+export { CertificatesScreen } from './CertificatesScreen';

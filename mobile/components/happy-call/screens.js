@@ -1,1 +1,1 @@
-export {};
+export { HappyCallScreen } from './HappyCallScreen';

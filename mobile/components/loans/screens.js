@@ -1,1 +1,1 @@
-export {};
+export { LoansScreen } from './LoansScreen';

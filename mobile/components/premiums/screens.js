@@ -1,1 +1,1 @@
-export {};
+export { PremiumsScreen } from './PremiumsScreen';

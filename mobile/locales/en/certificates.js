@@ -1,1 +1,47 @@
-export default {};
+export default {
+	title: 'Certificates',
+	type: {
+		subscription: 'Subscription certificate',
+		premiumPayment: 'Premium payment certificate',
+		claimPayment: 'Claim payment statement',
+		taxDeduction: 'Tax deduction statement',
+	},
+	purpose: {
+		subscription: 'A contract and what it covers',
+		premiumPayment: 'The premiums you paid in a year',
+		claimPayment: 'The benefits we paid you',
+		taxDeduction: 'For your year-end tax settlement',
+	},
+	contract: 'Contract',
+	allContracts: 'All contracts',
+	year: 'Year',
+	inYear: '{{year}}',
+	allYears: 'All years',
+	writtenIn: 'Language',
+	deliveryLabel: 'How to get it',
+	delivery: { view: 'View as PDF', email: 'By e-mail', post: 'By post' },
+	submit: { view: 'Open PDF', email: 'Send by e-mail', post: 'Send by post' },
+	requested: { email: 'We are sending it to your e-mail.', post: 'We will post it to your address.' },
+	history: 'Issued certificates',
+	issued: 'Issued {{date}}',
+	share: 'Share {{title}}',
+	noHistory: 'None issued yet',
+	noHistoryHint: 'Choose one above. You can open it again here.',
+	state: {
+		email_requested: 'Sending by e-mail',
+		email_sent: 'Sent by e-mail',
+		email_failed: 'E-mail not delivered',
+		post_requested: 'Waiting to be posted',
+		post_sent: 'Posted',
+	},
+	errors: {
+		no_address: 'Add an address in Personal details first.',
+		no_email: 'Add an e-mail address in Personal details first.',
+		nothing_to_certify: 'Nothing of this kind was paid then. Try another year or contract.',
+	},
+	notifications: {
+		email_sent: 'Your certificate has been sent by e-mail.',
+		email_failed: 'We could not e-mail your certificate. Check your address, or open it in the app.',
+		post_sent: 'Your certificate is in the post.',
+	},
+};

@@ -1,1 +1,33 @@
-export default {};
+export default {
+	title: 'Pay premium',
+	none: 'No contract has premiums to pay',
+	toPay: 'Months to pay',
+	oldestFirst: 'Months are paid in order, so picking one also picks those before it.',
+	status: {
+		overdue: 'Overdue since {{date, date}}',
+		due: 'Due {{date, date}}',
+		automatic: 'Auto debit on {{date, date}}',
+		checking: 'Checking with the bank',
+	},
+	nothingDue: 'Nothing to pay now',
+	next: 'The next premium is {{amount, won}} on {{date, date}}.',
+	pay: 'Pay {{amount, won}}',
+	payNow: 'Debit {{amount, won}} now',
+	payFrom: 'Pay from',
+	total: 'Total',
+	paid: 'Your premium is paid',
+	history: 'Payment history',
+	automatic: 'Auto debit',
+	noHistory: 'No payments here yet',
+	noHistoryHint: 'A premium payment certificate lists earlier ones too.',
+	errors: {
+		months_required: 'Pick at least one month.',
+		month_not_payable: 'One of these months has already been paid. Close this and check the list.',
+		month_skipped: 'Pay the oldest unpaid month first.',
+		payment_in_progress: 'We are checking your last payment with the bank. You can pay more once it answers.',
+	},
+	notifications: {
+		done: 'Your premium of {{amountWon}} is paid.',
+		failed: 'The bank declined your premium of {{amountWon}}. It is still unpaid.',
+	},
+};

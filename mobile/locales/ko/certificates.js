@@ -1,1 +1,47 @@
-export default {};
+export default {
+	title: '증명서 발급',
+	type: {
+		subscription: '보험가입증명서',
+		premiumPayment: '보험료 납입증명서',
+		claimPayment: '보험금 지급내역서',
+		taxDeduction: '연말정산용 납입증명서',
+	},
+	purpose: {
+		subscription: '가입하신 계약과 보장 내용',
+		premiumPayment: '한 해 동안 납입하신 보험료',
+		claimPayment: '지급받으신 보험금',
+		taxDeduction: '보장성 보험료 세액공제용',
+	},
+	contract: '계약',
+	allContracts: '전체 계약',
+	year: '대상 연도',
+	inYear: '{{year}}년',
+	allYears: '전체 기간',
+	writtenIn: '발급 언어',
+	deliveryLabel: '받는 방법',
+	delivery: { view: 'PDF로 보기', email: '이메일로 받기', post: '우편으로 받기' },
+	submit: { view: 'PDF 열기', email: '이메일 발송', post: '우편 신청' },
+	requested: { email: '등록된 이메일로 보내 드립니다.', post: '등록된 주소로 보내 드리겠습니다.' },
+	history: '발급 내역',
+	issued: '{{date}} 발급',
+	share: '{{title}} 공유',
+	noHistory: '발급 내역이 없습니다',
+	noHistoryHint: '위에서 증명서를 선택해 주세요. 발급한 증명서는 여기서 다시 보실 수 있습니다.',
+	state: {
+		email_requested: '이메일 발송 중',
+		email_sent: '이메일 발송 완료',
+		email_failed: '이메일 발송 실패',
+		post_requested: '우편 발송 준비 중',
+		post_sent: '우편 발송 완료',
+	},
+	errors: {
+		no_address: '내 정보에서 주소를 먼저 등록해 주세요.',
+		no_email: '내 정보에서 이메일을 먼저 등록해 주세요.',
+		nothing_to_certify: '해당 기간에 증명할 내역이 없습니다. 다른 연도나 계약을 선택해 주세요.',
+	},
+	notifications: {
+		email_sent: '증명서를 이메일로 보내 드렸습니다.',
+		email_failed: '증명서 이메일을 보내지 못했습니다. 이메일 주소를 확인하시거나 앱에서 열어 주세요.',
+		post_sent: '증명서를 우편으로 발송했습니다.',
+	},
+};

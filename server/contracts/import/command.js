@@ -47,7 +47,8 @@ export async function importFile(api, path, { dryRun = false, encoding }) {
 			error.message += `\nStopped part-way; it is safe to run again. ${describe(summary)}`;
 		throw error;
 	} finally {
-		bars.update();
+		// Drawing once more writes out the lines that the bar still holds back.
+		if (process.stderr.isTTY) bars.update();
 		bars.stop();
 	}
 	if (summary.customers + summary.unchanged + summary.refused === 0)

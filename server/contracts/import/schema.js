@@ -1,11 +1,21 @@
 import { z } from 'zod';
 import { contractStatus } from '../../../domain/contracts/states.js';
 import { findBank, maskAccountNumber } from '../../../domain/contracts/banks.js';
-import { choiceField, dateField, emailField, lineField, optional, wonField } from '../../../domain/fields.js';
+import { dateField, emailField, lineField, optional, wonField } from '../../../domain/fields.js';
 import { CYCLES } from '../../../domain/premiums/schedule.js';
 import { debitDayField, monthField } from '../../../domain/premiums/schemas.js';
+import { tidyLine } from '../../../domain/typed-input.js';
 
 // Unknown fields are refused: a misspelt one would otherwise be dropped, and a debt or a payment with it.
+
+const fold = (text) => tidyLine(text).toLowerCase().replace(/[ _-]/g, '');
+
+/** One of `values`, in any case or spacing: `PAID_UP` is `paidUp`. */
+const choiceField = (values) =>
+	z.preprocess(
+		(given) => values.find((value) => typeof given === 'string' && fold(value) === fold(given)) ?? given,
+		z.enum(values, `must be one of ${values.join(', ')}`),
+	);
 
 const list = (item, max) => optional(z.array(item).max(max)).transform((items) => items ?? []);
 const orElse = (field, fallback) => optional(field).transform((value) => value ?? fallback);

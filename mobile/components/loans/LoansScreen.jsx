@@ -1,0 +1,129 @@
+import { hasLoan, largestDraw, loanBlock, ratePercent } from '@insurance-claims/domain/loans/rules';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useLoan, useLoanLedger } from '@/api/loans';
+import { refreshAreas } from '@/api/queryClient';
+import { ContractScope } from '@/components/contracts/ContractScope';
+import { BlockNotice } from '@/components/contracts/ContractStatus';
+import { TransferResult, TransferRow } from '@/components/contracts/Transfer';
+import { Button, Card, Divider, Fact, QueryView, Screen, Skeleton, Text } from '@/components/ui';
+import { PagedList } from '@/components/ui/PagedList';
+import { useErrorText } from '@/hooks/useErrorText';
+import { useFormat } from '@/hooks/useFormat';
+import { LoanSheet } from './LoanSheet';
+
+function Standing({ loan, onOpen }) {
+	const { t } = useTranslation('loans');
+	const format = useFormat();
+	const errorText = useErrorText();
+	const drawBlock = loanBlock('draw', loan);
+	const repayBlock = loanBlock('repay', loan);
+	return (
+		<>
+			<BlockNotice code={drawBlock} />
+			<Card className="py-2">
+				<View accessible className="py-2">
+					<Text tone="muted">{t('available')}</Text>
+					<Text variant="hero" maxScale={1.3}>
+						{format.won(drawBlock ? 0 : loan.loanAvailable)}
+					</Text>
+				</View>
+				<Divider />
+				<Fact label={t('rate')} value={t('perYear', { rate: ratePercent(loan.loanRate) })} />
+				<Fact label={t('balance')} value={format.won(loan.loanBalance)} />
+				{loan.loanBalance > 0 && (
+					<>
+						<Fact label={t('interest')} value={format.won(loan.interest)} />
+						<Text variant="label" tone="muted" className="pb-2">
+							{t('formula', { date: loan.asOf })}
+						</Text>
+					</>
+				)}
+			</Card>
+			<View className="gap-2">
+				{!drawBlock && (
+					<Button
+						label={t('draw.title')}
+						needsServer
+						disabledReason={largestDraw(loan.loanAvailable) === 0 && t('usedUp')}
+						onPress={() => onOpen('draw')}
+					/>
+				)}
+				{loan.loanBalance > 0 && (
+					<Button
+						label={t('repay.title')}
+						variant="secondary"
+						needsServer
+						disabledReason={repayBlock && errorText(repayBlock)}
+						onPress={() => onOpen('repay')}
+					/>
+				)}
+			</View>
+		</>
+	);
+}
+
+function Loans({ contract, chooser }) {
+	const { t } = useTranslation('loans');
+	const loan = useLoan(contract.id);
+	const ledger = useLoanLedger(contract.id);
+	const [kind, setKind] = useState(null);
+	const [sent, setSent] = useState(null);
+
+	const header = (
+		<>
+			{chooser}
+			<QueryView query={loan} skeleton={<Skeleton cards={1} />}>
+				{(data) => <Standing loan={data} onOpen={setKind} />}
+			</QueryView>
+			<Text variant="heading" level={2}>
+				{t('ledger')}
+			</Text>
+		</>
+	);
+
+	return (
+		<Screen title={t('title')} scroll={false}>
+			<PagedList
+				query={{ ...ledger, refetch: () => refreshAreas(['loans', 'contracts']) }}
+				header={header}
+				renderItem={(entry) => (
+					<TransferRow
+						transfer={entry}
+						title={t(entry.bank ? `${entry.kind}.entry` : 'carriedOver')}
+						note={entry.interest > 0 && t('plusInterest', entry)}
+					/>
+				)}
+				empty={{ title: t('noLedger') }}
+			/>
+			{kind && (
+				<LoanSheet
+					kind={kind}
+					contract={contract}
+					loan={loan.data}
+					onSent={setSent}
+					onClose={() => setKind(null)}
+				/>
+			)}
+			{sent && (
+				<TransferResult
+					transfer={sent}
+					history={ledger}
+					title={t('title')}
+					doneTitle={t(`${sent.kind}.done`)}
+					onClose={() => setSent(null)}
+				/>
+			)}
+		</Screen>
+	);
+}
+
+export function LoansScreen() {
+	const { t } = useTranslation('loans');
+	return (
+		<ContractScope title={t('title')} applies={hasLoan} none={t('none')}>
+			{(contract, chooser) => <Loans contract={contract} chooser={chooser} />}
+		</ContractScope>
+	);
+}
