@@ -207,9 +207,9 @@ describe('import', async () => {
 		await send(customer('taken', { policyNumber: 'TAKEN' }));
 		const before = await snapshot();
 		const faults = [
-			[{ premium: '십만 냥' }, /contracts.1.premium: invalid amount/],
-			[{ loanBalance: 5 }, /contracts.1: Unrecognized key: "loanBalance"/],
-			[{ instalments: [{ month: '2026-01' }] }, /instalments.0.paidOn/],
+			[{ premium: '십만 냥' }, /contracts\[1\].premium: must be whole won/],
+			[{ loanBalance: 5 }, /contracts\[1\]: Unrecognized key: "loanBalance"/],
+			[{ instalments: [{ month: '2026-01' }] }, /instalments\[0\].paidOn: is missing/],
 			[{ instalments: [] }, /nextBillMonth: required/],
 			[{ nextBillMonth: '2025-12' }, /nextBillMonth: .* inside a listed instalment/],
 			[{ insured: ['cat'] }, /"cat" is neither/],

@@ -1,5 +1,4 @@
 export { BankAccountsScreen } from './BankAccountsScreen';
 export { ContractScreen } from './ContractScreen';
-export { ContractsKeeper } from './ContractsKeeper';
 export { ContractsScreen } from './ContractsScreen';
 export { PaymentChangeScreen } from './PaymentChangeScreen';

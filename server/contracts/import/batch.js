@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { invalidInput } from '../../core/errors.js';
+import { describeIssue } from '../../coverage/json-file.js';
 import { findIssues } from './checks.js';
 import { BATCH_LINES, MAX_LINE_CHARACTERS } from './limits.js';
 import { customerSchema } from './schema.js';
@@ -11,6 +11,18 @@ export const importBatchSchema = z.object({
 	lines: z.array(z.object({ number: z.int(), text: z.string().max(MAX_LINE_CHARACTERS) })).max(BATCH_LINES),
 });
 
+const ISSUES_SHOWN = 10;
+
+const describe = (issues) =>
+	issues
+		.slice(0, ISSUES_SHOWN)
+		.map((issue) =>
+			describeIssue(issue)
+				.trim()
+				.replace(/^the file/, 'the line'),
+		)
+		.join('; ');
+
 function readLine(ctx, { number, text }) {
 	let value;
 	try {
@@ -18,9 +30,11 @@ function readLine(ctx, { number, text }) {
 	} catch (error) {
 		return { number, problem: `not one whole JSON object (${error.message})` };
 	}
-	const { data: customer, error } = customerSchema.safeParse(value);
+	if (!text.trimStart().startsWith('{'))
+		return { number, problem: 'must be one JSON object, for one customer' };
+	const { data: customer, error } = customerSchema.safeParse(value, { reportInput: true });
 	const issues = error?.issues ?? findIssues(customer, ctx.today());
-	if (issues.length > 0) return { number, problem: invalidInput(issues).message };
+	if (issues.length > 0) return { number, problem: describe(issues) };
 	for (const contract of customer.contracts) {
 		contract.importDigest = ctx.vault.digest(JSON.stringify([customer.identityId, contract]));
 	}
