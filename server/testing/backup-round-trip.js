@@ -4,16 +4,9 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { recordMedia, withStoredFile } from '../media/store.js';
 import { startSandbox } from '../sandbox/index.js';
-import { readSettings, serverSettings } from '../settings.js';
-import { startServer } from '../start.js';
 import { createAccess } from './access.js';
-import { prepareInstallation } from './cluster.js';
+import { prepareInstallation, startInProcess } from './cluster.js';
 import { runCli } from './helpers.js';
-
-const start = (environment) =>
-	startServer(readSettings(serverSettings, { ...environment, PORT: 0, LOG_LEVEL: 'silent' }), {
-		schedule: false,
-	});
 
 /** Backs an installation up, loses it, and reads a customer's contracts and file from the restored one. */
 export async function checkBackupRoundTrip(t, { databaseUrl = '', emptyDatabaseUrl = '' } = {}) {
@@ -28,7 +21,7 @@ export async function checkBackupRoundTrip(t, { databaseUrl = '', emptyDatabaseU
 	});
 	const file = join(scratch, 'backup.age');
 
-	const original = await start(env);
+	const original = await startInProcess(env);
 	const { ctx } = original;
 	const before = await createAccess(ctx, original.url).signIn('demo');
 	const contracts = await before.ok.get('/contracts');
@@ -53,7 +46,7 @@ export async function checkBackupRoundTrip(t, { databaseUrl = '', emptyDatabaseU
 	assert.match((await runCli(['restore', file], { env: target })).stderr, /Restore into an empty/);
 
 	const SECRET_KEY = await readFile(join(target.DATA_DIR, 'secret.key'), 'utf8');
-	const server = await start({ ...env, ...target, SECRET_KEY });
+	const server = await startInProcess({ ...env, ...target, SECRET_KEY });
 	try {
 		const after = await createAccess(server.ctx, server.url).signIn('demo');
 		assert.deepEqual(await after.ok.get('/contracts'), contracts);

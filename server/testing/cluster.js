@@ -13,6 +13,12 @@ import { createClient } from './client.js';
 import { createTestDatabase } from './postgres.js';
 import { spawnServe } from './processes.js';
 
+/** A quiet server on `serve`'s settings, inside this process, so that the caller can reach its database. */
+export function startInProcess(environment, options) {
+	const settings = readSettings(serverSettings, { ...environment, PORT: 0, LOG_LEVEL: 'silent' });
+	return startServer(settings, { schedule: false, ...options });
+}
+
 /** The settings of a live installation that holds the samples. Without `databaseUrl` it is embedded. */
 export async function prepareInstallation({ databaseUrl = '', gatewaySettings, settings }) {
 	const environment = {
@@ -24,8 +30,7 @@ export async function prepareInstallation({ databaseUrl = '', gatewaySettings, s
 		REQUESTS_PER_MINUTE: '1000000000',
 		...settings,
 	};
-	const quiet = readSettings(serverSettings, { ...environment, PORT: 0, LOG_LEVEL: 'silent' });
-	await (await startServer(quiet, { seed: seedSamples, schedule: false })).close();
+	await (await startInProcess(environment, { seed: seedSamples })).close();
 	return environment;
 }
 
