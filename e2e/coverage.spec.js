@@ -24,6 +24,19 @@ test('acceptance check 7: consent, the working, two reports, what changed, a PDF
 	await expect(app.screen.getByText(/₩370,000 a month, 7.4% of income/)).toBeVisible();
 	await app.check();
 
+	// The chart library draws the bar, and half the target must fill the left half of its track.
+	const track = app.screen
+		.getByRole('button', { name: /^Death,/ })
+		.locator('[aria-hidden=true]')
+		.first();
+	const filled = await track.evaluate((element) => {
+		const isPainted = (part) => getComputedStyle(part).backgroundColor === 'rgb(255, 179, 64)';
+		const bar = [...element.querySelectorAll('div')].find(isPainted).getBoundingClientRect();
+		const { left, width } = element.getBoundingClientRect();
+		return [bar.left, bar.right].map((edge) => Math.abs(Math.round(((edge - left) / width) * 100)));
+	});
+	expect(filled).toEqual([0, 50]);
+
 	await app.tap('Death, ₩150M of ₩300M, ₩150M short');
 	await expect(app.screen.getByRole('img', { name: /₩100M from age 60/ })).toBeVisible();
 	await app.check();

@@ -32,7 +32,6 @@ const isEnding = (line, { category, params }) =>
 
 const IS_BEHIND = {
 	gap: (line, { category }) => line.category === category && isTheirs(line),
-	duplicateIndemnity: (line) => line.live && line.category === 'medical',
 	endsSoon: isEnding,
 	endsLater: isEnding,
 	lapsed: (line) => line.reason === 'lapsed',
@@ -41,8 +40,25 @@ const IS_BEHIND = {
 	unclassified: (line) => UNREAD_REASONS.includes(line.reason),
 };
 
+const billsOf = ({ cause, limit }) =>
+	(cause === 'any' ? ['illness', 'accident'] : [cause]).map((each) => `${each}|${limit}`);
+
+/** The lines that repay the same kind of bill as a line of another policy. */
+function overlappingIndemnity(lines) {
+	const indemnity = lines.filter((line) => line.live && line.category === 'medical');
+	const policiesByBill = new Map();
+	for (const line of indemnity) {
+		for (const bill of billsOf(line))
+			policiesByBill.set(bill, (policiesByBill.get(bill) ?? new Set()).add(line.policyKey));
+	}
+	return indemnity.filter((line) => billsOf(line).some((bill) => policiesByBill.get(bill).size > 1));
+}
+
 /** The lines that a finding is about. */
-export const linesBehind = (found, lines) => lines.filter((line) => IS_BEHIND[found.kind]?.(line, found));
+export const linesBehind = (found, lines) =>
+	found.kind === 'duplicateIndemnity'
+		? overlappingIndemnity(lines)
+		: lines.filter((line) => IS_BEHIND[found.kind]?.(line, found));
 
 const sortedOnce = (names) => [...new Set(names)].sort();
 
@@ -52,19 +68,9 @@ const gaps = ({ perCategory }) =>
 		.sort((a, b) => shareOfTarget(a) - shareOfTarget(b))
 		.map(({ category, ...amounts }) => finding('gap', amounts, category));
 
-/** Two policies overlap when both repay the same kind of bill. */
 function duplicateIndemnity({ lines }) {
-	const policiesByBill = new Map();
-	for (const line of lines) {
-		if (line.category !== 'medical' || !line.live) continue;
-		for (const cause of line.cause === 'any' ? ['illness', 'accident'] : [line.cause]) {
-			const bill = `${cause}|${line.limit}`;
-			if (!policiesByBill.has(bill)) policiesByBill.set(bill, new Set());
-			policiesByBill.get(bill).add(line.policyKey);
-		}
-	}
-	const shared = new Set([...policiesByBill.values()].flatMap((keys) => (keys.size > 1 ? [...keys] : [])));
-	return shared.size > 0 ? [finding('duplicateIndemnity', { count: shared.size }, 'medical')] : [];
+	const count = new Set(overlappingIndemnity(lines).map((line) => line.policyKey)).size;
+	return count > 0 ? [finding('duplicateIndemnity', { count }, 'medical')] : [];
 }
 
 function endings({ categories, asOf }, guideline) {

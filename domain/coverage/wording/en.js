@@ -18,9 +18,8 @@ const withUnit = (amount, category) => (category === 'hospital' ? `${won(amount)
 
 const ending = ({ date, age, from, to }, category) => ({
 	title: `${categories[category]} cover ${to === 0 ? 'ends' : 'drops'} at ${age}`,
-	detail: `From ${won(from)} to ${won(to)} after ${date}`,
-	advice:
-		'A rider reaches the end of its term then. Whether that matters depends on who will still rely on you.',
+	detail: `From ${won(from)} to ${won(to)} in ${date.slice(0, 4)}`,
+	advice: `A rider’s term ends on ${date}. Whether that matters depends on what you will still need by then.`,
 });
 
 export default {
@@ -31,7 +30,9 @@ export default {
 	verdict: (enough, total) =>
 		enough === total ? `All ${total} covered enough` : `${enough} of ${total} covered enough`,
 	heldOfTarget: ({ category, held, recommended }) =>
-		recommended === 0 ? `${won(held)}, no target` : `${won(held)} of ${withUnit(recommended, category)}`,
+		recommended === 0
+			? `${won(held)}, no target`
+			: `${won(held)} of ${won(recommended)}${category === 'hospital' ? '/day' : ''}`,
 	standings: { enough: () => 'Enough', short: (gap) => `${won(gap)} short`, none: () => 'None' },
 	premiums: (count, { monthly, percentOfIncome }) =>
 		`${plural(count, 'policy', 'policies')} · ${exactWon(monthly, 'en')} a month` +

@@ -6,8 +6,6 @@ import { TONES } from '@/constants/tones';
 import { useTheme } from '@/hooks/useTheme';
 
 const THICKNESS = 8;
-// The library keeps this much room above its tallest bar.
-const HEADROOM = 10;
 // With a pointer configured, the library wraps its bars in a plain view and not in a focusable button.
 const NO_BUTTON = {};
 
@@ -38,31 +36,29 @@ export function ShareBar({ share, tone }) {
 						transform: [{ rotate: '90deg' }],
 					}}
 				>
-					<View style={{ marginTop: -HEADROOM }}>
-						<BarChart
-							data={[
-								{ value: Math.max(share * length, THICKNESS / 2), frontColor: colours[TONES[tone].colour] },
-							]}
-							maxValue={length}
-							height={length}
-							width={THICKNESS}
-							barWidth={THICKNESS}
-							barBorderTopLeftRadius={THICKNESS / 2}
-							barBorderTopRightRadius={THICKNESS / 2}
-							initialSpacing={0}
-							spacing={0}
-							endSpacing={0}
-							yAxisLabelWidth={0}
-							yAxisThickness={0}
-							yAxisExtraHeight={0}
-							xAxisThickness={0}
-							animationDuration={0}
-							pointerConfig={NO_BUTTON}
-							hideAxesAndRules
-							disableScroll
-							disablePress
-						/>
-					</View>
+					<BarChart
+						data={[
+							{ value: Math.max(share * length, THICKNESS / 2), frontColor: colours[TONES[tone].colour] },
+						]}
+						maxValue={length}
+						height={length}
+						width={THICKNESS}
+						barWidth={THICKNESS}
+						barBorderTopLeftRadius={THICKNESS / 2}
+						barBorderTopRightRadius={THICKNESS / 2}
+						initialSpacing={0}
+						spacing={0}
+						endSpacing={0}
+						yAxisLabelWidth={0}
+						yAxisThickness={0}
+						yAxisExtraHeight={0}
+						xAxisThickness={0}
+						animationDuration={0}
+						pointerConfig={NO_BUTTON}
+						hideAxesAndRules
+						disableScroll
+						disablePress
+					/>
 				</View>
 			)}
 		</View>

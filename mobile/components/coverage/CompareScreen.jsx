@@ -121,7 +121,7 @@ function Comparison({ report }) {
 						<Card className="py-1">
 							<Row
 								icon={CalendarRange}
-								title={`${format.dateTime(before.createdAt)} → ${format.dateTime(after.createdAt)}`}
+								title={`${format.dateTime(before.createdAt)}\n→ ${format.dateTime(after.createdAt)}`}
 								subtitle={`${report.personName} · ${t('compare.choose')}`}
 								onPress={() => setChoosing(true)}
 							/>

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { ChipGroup, IconButton, Text } from '@/components/ui';
 import { useWords } from './useWords';
 
-const COMMON_STAYS = [3, 7, 14, 30];
+const COMMON_STAYS = [3, 7, 30];
 
 export function DayStepper({ days, onChange }) {
 	const { t } = useWords();

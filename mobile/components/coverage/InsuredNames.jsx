@@ -9,7 +9,7 @@ import { PersonSheet } from './PersonSheet';
 import { useWords } from './useWords';
 
 function NameSheet({ name, personId, household, onClose }) {
-	const { t, format, nameOf } = useWords();
+	const { t, format } = useWords();
 	const assign = useAssignName(name);
 	const namesake = household.persons.find((person) => isSameName(person.name, name));
 	const [chosen, setChosen] = useState(personId === UNASSIGNED ? namesake?.id : personId);
@@ -23,7 +23,7 @@ function NameSheet({ name, personId, household, onClose }) {
 
 	const options = household.persons.map((person) => ({
 		value: person.id,
-		label: nameOf(person),
+		label: person.name,
 		description: `${t(`relations.${person.relation}`)} · ${format.fullDate(person.birthDate)}`,
 	}));
 	if (personId !== UNASSIGNED) options.push({ value: UNASSIGNED, label: t('names.nobody') });

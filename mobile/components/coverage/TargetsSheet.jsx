@@ -63,7 +63,7 @@ function PersonalTargets({ live: { household, portfolio, person }, onClose }) {
 
 	return (
 		<FormSheet title={t('targets.title')} form={form} onSubmit={save.mutateAsync} onClose={onClose}>
-			<Card className="pb-3 pt-1" aria-live="polite">
+			<Card className="gap-2 pb-3 pt-1" aria-live="polite">
 				{[death, cancer].map((row) => (
 					<CoverageBar key={row.category} row={row}>
 						<Text variant="label" tone="muted">

@@ -26,7 +26,7 @@ test('acceptance check 7: consent and Diagnose give totals with other insurers, 
 	for (const facts of [
 		'Death, ₩150M of ₩300M, ₩150M short',
 		'Cancer, ₩30M of ₩60M, ₩30M short',
-		'Hospitalisation, ₩40K of ₩30K a day, Enough',
+		'Hospitalisation, ₩40K of ₩30K/day, Enough',
 		'Surgery, ₩300K of ₩500K, ₩200K short',
 		'Disability, ₩0 of ₩50M, None',
 		'Medical expense, ₩50M of ₩50M, Enough',
@@ -70,7 +70,7 @@ test('a failed insurer is named with a retry, and a face amount counts once it i
 	await tap('Save');
 	await waitFor(() => expect(screen.queryByText('Correct this rider')).toBeNull());
 	await tap('Back');
-	expect(await bar('Hospitalisation, ₩40K of ₩30K a day, Enough')).toBeOnTheScreen();
+	expect(await bar('Hospitalisation, ₩40K of ₩30K/day, Enough')).toBeOnTheScreen();
 });
 
 test('field case 3: a child with no cover and a target of 0 has six readable rows, until a name is confirmed', async () => {
@@ -78,7 +78,7 @@ test('field case 3: a child with no cover and a target of 0 has six readable row
 	await renderApp({ as: 'demo', path: '/coverage', language: 'en' });
 	await tap('이바다', 'radio');
 	expect(await bar('Death, ₩0, no target, Enough')).toBeOnTheScreen();
-	expect(screen.getAllByLabelText(/^[\w ]+, ₩0 of ₩\d+[KM]( a day)?, None$/)).toHaveLength(5);
+	expect(screen.getAllByLabelText(/^[\w ]+, ₩0 of ₩\d+[KM](\/day)?, None$/)).toHaveLength(5);
 
 	await tap(/Who is 이바다/);
 	await tap('Confirm');

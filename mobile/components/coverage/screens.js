@@ -1,5 +1,6 @@
 export { CategoryScreen } from './CategoryScreen';
 export { CompareScreen } from './CompareScreen';
+export { ConsentSheet } from './Consent';
 export { CoverageScreen } from './CoverageScreen';
 export { EstimateScreen } from './EstimateScreen';
 export { FamilyScreen } from './FamilyScreen';
