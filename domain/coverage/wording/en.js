@@ -115,7 +115,7 @@ export default {
 		gap: ({ held, recommended, gap }, category) => ({
 			title:
 				held === 0
-					? `No ${categories[category].toLowerCase()} cover for illness`
+					? `No ${categories[category].toLowerCase()} cover for ${category === 'cancer' ? 'ordinary cancers' : 'illness'}`
 					: `${categories[category]} cover is ${won(gap)} short`,
 			detail: `${won(held)} held, against a target of ${withUnit(recommended, category)}`,
 			advice:

@@ -114,7 +114,7 @@ export default {
 		gap: ({ held, recommended, gap }, category) => ({
 			title:
 				held === 0
-					? `질병에 대한 ${categories[category]} 보장이 없습니다`
+					? `${category === 'cancer' ? '일반암 진단' : `질병 ${categories[category]}`} 보장이 없습니다`
 					: `${categories[category]} 보장이 ${won(gap)} 부족합니다`,
 			detail: `현재 ${won(held)}, 권장 ${withUnit(recommended, category)}`,
 			advice:

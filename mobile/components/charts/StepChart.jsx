@@ -25,7 +25,10 @@ export function StepChart({ points, end, label, formatValue, formatTick }) {
 	const { steps, line, area } = layOutSteps(points, end, { width, top, bottom });
 	const tickWidth = fontSize * 4;
 	const tick = { top: bottom + 6, width: tickWidth };
-	const fits = ({ value, room }) => formatValue(value).length * fontSize * EMS_PER_CHARACTER < room;
+	// Today's label may run past a short first step, when all that follows lies well below it.
+	const towers = steps.slice(1).every(({ y }) => y - steps[0].y >= lineHeight);
+	const fits = ({ value, room }, index) =>
+		(index === 0 && towers) || formatValue(value).length * fontSize * EMS_PER_CHARACTER < room;
 
 	return (
 		<View

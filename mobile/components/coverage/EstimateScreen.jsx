@@ -68,7 +68,7 @@ function PolicyPayments({ policy, payments, scenario }) {
 			: t('estimate.perDay', { amount: line.amount, count: days });
 	return (
 		<Widget
-			title={`${policy.insurer} · ${policy.productName}`}
+			title={policy.productName}
 			aside={words.won(total)}
 			link={policy.source === 'own' ? claim : undefined}
 		>
@@ -76,7 +76,7 @@ function PolicyPayments({ policy, payments, scenario }) {
 				<LineRow
 					key={index}
 					line={payment.line}
-					notes={[working(payment)]}
+					notes={[policy.insurer, working(payment)]}
 					amount={words.won(payment.amount)}
 					strong
 				/>
