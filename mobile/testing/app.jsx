@@ -1,6 +1,6 @@
 import { act, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
-import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
+import { requireContextWithOverrides } from 'expo-router/build/testing-library/context-stubs';
 import { join } from 'node:path';
 import { signInWithPassword, startSession, stopSession } from '@/lib/session/lifecycle';
 import { session } from '@/lib/session/state';
@@ -10,18 +10,19 @@ import { displayChanged } from '@/store/display';
 export { device } from './device';
 export { serverForTests } from './server';
 
-const routes = requireContext(join(__dirname, '../app'));
+const APP_FOLDER = join(__dirname, '../app');
 
 /**
  * Starts the real app at `path`. `as` signs that customer in first; without it the app starts from what
- * the device holds. The other options are display choices: `language`, `theme` and `largeText`.
+ * the device holds. `routes` adds screens by file name. The rest are display choices: `language`, `theme`
+ * and `largeText`.
  */
-export async function renderApp({ path = '/', as, ...display } = {}) {
+export async function renderApp({ path = '/', as, routes = {}, ...display } = {}) {
 	await startSession();
 	store.dispatch(displayChanged(display));
 	if (as) await signInWithPassword({ loginId: as, password: 'demo-password' });
 	await stopSession();
-	render(<ExpoRoot context={routes} location={path} />);
+	render(<ExpoRoot context={requireContextWithOverrides(APP_FOLDER, routes)} location={path} />);
 	await waitFor(() => expect(session.get().status).not.toBe('loading'));
 }
 

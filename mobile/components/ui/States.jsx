@@ -1,3 +1,4 @@
+import { useQueryClient } from '@tanstack/react-query';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Inbox from 'lucide-react-native/icons/inbox';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -97,10 +98,15 @@ export function Waiting({ onRetry, children = <Skeleton /> }) {
 	);
 }
 
+// `refetch` would join a first fetch that hangs, so those are called off and begun again.
+const restartFirstFetches = (client) =>
+	client.resetQueries({ type: 'active', predicate: ({ state }) => state.data === undefined });
+
 /** What stands in for a query that has no data yet. */
 export function NoData({ query, skeleton }) {
+	const client = useQueryClient();
 	if (query.isError && !query.isFetching) return <ErrorState error={query.error} onRetry={query.refetch} />;
-	return <Waiting onRetry={() => query.refetch()}>{skeleton}</Waiting>;
+	return <Waiting onRetry={() => restartFirstFetches(client)}>{skeleton}</Waiting>;
 }
 
 /** Says that the data on show is old. Offline, the screen's banner already does. */
