@@ -11,7 +11,6 @@ export const DEFAULT_PREFERENCES = {
 	notifyPrefs: { claims: true, payments: true, marketing: false },
 	widgetOrder: WIDGETS,
 	hiddenWidgets: [],
-	hideAmounts: false,
 	suggestMenus: true,
 };
 

@@ -13,7 +13,6 @@ export const preferenceChangesSchema = z
 		notifyPrefs: z.strictObject({ claims: onOrOff, payments: onOrOff, marketing: onOrOff }).partial(),
 		widgetOrder: idList.overwrite(completeWidgetOrder),
 		hiddenWidgets: idList.overwrite(tidyWidgets),
-		hideAmounts: onOrOff,
 		suggestMenus: onOrOff,
 	})
 	.partial();

@@ -6,11 +6,18 @@ import { queryClient, refreshAreas } from './queryClient';
 export const preferencesKey = ['preferences'];
 
 const savesUnderWay = () => queryClient.isMutating({ mutationKey: preferencesKey });
+const shownPreferences = () => queryClient.getQueryData(preferencesKey);
+
+// What the server last agreed to while saves are under way. It is what a failed one falls back to.
+let confirmed;
+
+/** A change that is being saved is newer than any reply, and stays on show. */
+const unlessSaving = (loaded) => (savesUnderWay() > 0 && shownPreferences()) || loaded;
 
 export const usePreferences = (options) =>
 	useQuery({
 		queryKey: preferencesKey,
-		queryFn: ({ signal }) => getJson('/me/preferences', { signal }),
+		queryFn: async ({ signal }) => unlessSaving(await getJson('/me/preferences', { signal })),
 		meta: { persist: true },
 		...options,
 	});
@@ -18,10 +25,8 @@ export const usePreferences = (options) =>
 /** The preferences as last loaded, if they have been, without asking the server. */
 export const useKnownPreferences = () => usePreferences({ enabled: false }).data;
 
-/** For a reply that carries the preferences, as Home's does. A change being saved is newer, and stays. */
-export function seedPreferences(preferences) {
-	if (savesUnderWay() === 0) queryClient.setQueryData(preferencesKey, preferences);
-}
+/** For a reply that carries the preferences, as Home's does. */
+export const seedPreferences = (loaded) => queryClient.setQueryData(preferencesKey, unlessSaving(loaded));
 
 /** `mutate(changes)` shows the changes at once, saves them in order, and puts the old values back on failure. */
 export const useUpdatePreferences = (options) =>
@@ -29,18 +34,16 @@ export const useUpdatePreferences = (options) =>
 		mutationKey: preferencesKey,
 		scope: { id: 'preferences' },
 		mutationFn: async (changes) => (await api.patch('/me/preferences', changes)).data,
-		async onMutate(changes) {
-			await queryClient.cancelQueries({ queryKey: preferencesKey });
-			const before = queryClient.getQueryData(preferencesKey);
-			if (before) queryClient.setQueryData(preferencesKey, withChanges(before, changes));
-			return before;
+		onMutate(changes) {
+			if (savesUnderWay() === 1) confirmed = shownPreferences();
+			queryClient.setQueryData(preferencesKey, (shown) => shown && withChanges(shown, changes));
 		},
-		onSettled(saved, error, changes, before) {
-			const restored = Object.fromEntries(Object.keys(changes).map((name) => [name, before?.[name]]));
-			if (error && before) queryClient.setQueryData(preferencesKey, (now) => now && { ...now, ...restored });
+		onSettled(saved) {
+			confirmed = saved ?? confirmed;
 			if (savesUnderWay() > 1) return;
-			if (saved) queryClient.setQueryData(preferencesKey, saved);
-			refreshAreas(error ? preferencesKey : []);
+			// After a sign-out nothing is on show, and nothing may be put back.
+			queryClient.setQueryData(preferencesKey, (shown) => saved ?? (shown && confirmed));
+			refreshAreas(preferencesKey);
 		},
 		...options,
 	});

@@ -1,3 +1,1 @@
-import { lazyScreen } from '@/components/shell/lazy';
-
-export default lazyScreen('home', 'HomeScreen');
+export { HomeScreen as default } from '@/components/home/HomeScreen';

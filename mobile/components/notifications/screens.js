@@ -1,1 +1,1 @@
-export {};
+export { InboxScreen } from './InboxScreen';

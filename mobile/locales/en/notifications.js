@@ -1,1 +1,46 @@
-export default {};
+export default {
+	title: 'Notifications',
+	view: 'View',
+	unread: 'New',
+	unreadCount: '{{shown}} unread',
+	markAllRead: 'Mark all as read',
+	empty: 'No notifications yet',
+	emptyDetail: 'News of your claims, payments and bookings will be kept here.',
+	unknown: 'There is an update for you.',
+	areas: {
+		account: 'Account',
+		certificates: 'Certificates',
+		chat: 'Chat',
+		claims: 'Claims',
+		consultation: 'Consultation',
+		contracts: 'Contracts',
+		coverage: 'Coverage',
+		'happy-call': 'Happy call',
+		health: 'Health care',
+		loans: 'Policy loan',
+		notifications: 'Test notification',
+		premiums: 'Premiums',
+	},
+	kinds: {
+		claims: 'Claim updates',
+		claimsDetail: 'Each step, from review to payment',
+		payments: 'Payment updates',
+		paymentsDetail: 'Premiums and policy loans',
+		marketing: 'News and offers',
+		marketingDetail: 'Only with your marketing consent',
+	},
+	needsConsent: 'You have not given marketing consent, so none will be sent. Give it in Personal details.',
+	whileOpen: 'Alerts arrive while the app is open. Every claim and payment update is kept in your inbox either way.',
+	permission: {
+		offer: 'See updates as banners on this device.',
+		allow: 'Allow notifications',
+		denied: 'Banners are not allowed on this device. You will still see every update inside the app.',
+	},
+	test: { send: 'Send a test notification', off: 'The test is a claim update. Switch those on first.' },
+	// The local channel's events.
+	notifications: {
+		reviewing: 'Test: your claim is being reviewed.',
+		approved: 'Test: your claim has been approved.',
+		paid: 'Test: your claim has been paid.',
+	},
+};

@@ -1,0 +1,29 @@
+import { useQuery } from '@tanstack/react-query';
+import { getJson } from './client';
+import { seedPreferences } from './preferences';
+import { queryClient } from './queryClient';
+import { useAction } from './useAction';
+
+export const homeKey = ['home'];
+
+async function fetchHome({ signal }) {
+	const home = await getJson('/home', { signal });
+	seedPreferences(home.preferences);
+	return home;
+}
+
+export const useHome = () => useQuery({ queryKey: homeKey, queryFn: fetchHome, meta: { persist: true } });
+
+/** Home stays mounted behind other screens, so coming back to it has to ask for this. */
+export function refreshHomeIfStale() {
+	queryClient.refetchQueries({ queryKey: homeKey, stale: true }, { cancelRefetch: false });
+}
+
+export const useSnooze = () =>
+	useAction({ request: (needId) => ({ url: '/home/snoozes', data: { needId } }), refreshes: ['home'] });
+
+export const useEndSnooze = () =>
+	useAction({
+		request: (needId) => ({ method: 'delete', url: `/home/snoozes/${encodeURIComponent(needId)}` }),
+		refreshes: ['home'],
+	});

@@ -1,0 +1,45 @@
+import { seoulTime } from '@insurance-claims/domain/dates';
+import Bell from 'lucide-react-native/icons/bell';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import { useFocusEffect } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { refreshHomeIfStale, useHome } from '@/api/home';
+import { IconButton, QueryView, Screen, Skeleton } from '@/components/ui';
+import { HomeContent } from './HomeContent';
+
+function partOfDay(time) {
+	if (time < '05:00' || time >= '18:00') return 'evening';
+	return time < '12:00' ? 'morning' : 'afternoon';
+}
+
+export function HomeScreen() {
+	const { t } = useTranslation('home');
+	const home = useHome();
+	const { asOf, unreadCount = 0 } = home.data ?? {};
+	useFocusEffect(refreshHomeIfStale);
+
+	return (
+		<Screen
+			title={asOf ? t(`greeting.${partOfDay(seoulTime(asOf))}`) : t('common:tabs.index')}
+			back={false}
+			onRefresh={home.refetch}
+			actions={
+				<>
+					<IconButton icon={Search} label={t('search.title')} href="/search" />
+					<IconButton
+						icon={Bell}
+						label={unreadCount > 0 ? t('inboxUnread', { count: unreadCount }) : t('notifications:title')}
+						count={unreadCount}
+						href="/inbox"
+					/>
+					<IconButton icon={Settings} label={t('settings.title')} href="/settings" />
+				</>
+			}
+		>
+			<QueryView query={home} skeleton={<Skeleton cards={3} />}>
+				{(data) => <HomeContent home={data} onRetry={home.refetch} />}
+			</QueryView>
+		</Screen>
+	);
+}

@@ -1,0 +1,28 @@
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import { SERVICE_GROUPS, SERVICES } from '@insurance-claims/domain/home/services';
+import { useTranslation } from 'react-i18next';
+import { Card, IconButton, Row, Screen, Widget } from '@/components/ui';
+import { ServiceRow } from './ServiceRow';
+
+export function MoreScreen() {
+	const { t } = useTranslation('home');
+	return (
+		<Screen
+			title={t('more.title')}
+			back={false}
+			actions={<IconButton icon={Settings} label={t('settings.title')} href="/more/settings" />}
+		>
+			<Card className="py-0.5">
+				<Row icon={Search} tone="muted" title={t('search.title')} titleTone="muted" chevron={false} href="/search" />
+			</Card>
+			{SERVICE_GROUPS.map((group) => (
+				<Widget key={group} title={t(`more.groups.${group}`)} className="py-1">
+					{SERVICES.filter((service) => service.group === group).map(({ id }) => (
+						<ServiceRow key={id} id={id} />
+					))}
+				</Widget>
+			))}
+		</Screen>
+	);
+}

@@ -1,0 +1,29 @@
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import Footprints from 'lucide-react-native/icons/footprints';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+
+const ICONS = { openApplication: CalendarCheck, checkIn: Footprints, screeningDue: HeartPulse, explore: Stethoscope };
+
+/** What health care has for this customer today. Its second line says why it was chosen. */
+export function HealthBanner({ reason, link, params: { title, state, streak, dueDate } }) {
+	const { t } = useTranslation('home');
+	const { language } = useFormat();
+	const values = {
+		title: title?.[language],
+		state: state && t(`terms:applicationState.${state}`),
+		count: streak,
+		dueDate,
+	};
+	return (
+		<Banner
+			icon={ICONS[reason]}
+			title={t(`health.${reason}.title`, values)}
+			message={t(`health.${reason}.why`, values)}
+			href={link}
+		/>
+	);
+}

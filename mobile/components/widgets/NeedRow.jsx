@@ -1,0 +1,53 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import FileClock from 'lucide-react-native/icons/file-clock';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Headset from 'lucide-react-native/icons/headset';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import MessageCircleQuestionMark from 'lucide-react-native/icons/message-circle-question-mark';
+import PhoneCall from 'lucide-react-native/icons/phone-call';
+import Wallet from 'lucide-react-native/icons/wallet';
+import { useTranslation } from 'react-i18next';
+import { Row } from '@/components/ui';
+import { useFormat } from '@/hooks/useFormat';
+import { useShownWon } from '@/hooks/useShownWon';
+
+const LOOKS = {
+	consultationToday: { icon: Headset, tone: 'success' },
+	appointmentToday: { icon: CalendarClock, tone: 'success' },
+	docsRequested: { icon: FileUp, tone: 'warning' },
+	premiumOverdue: { icon: Wallet, tone: 'danger' },
+	staffQuestion: { icon: MessageCircleQuestionMark, tone: 'warning' },
+	draftExpiring: { icon: FileClock, tone: 'warning' },
+	unreadReply: { icon: MessageCircle },
+	premiumDueSoon: { icon: Wallet },
+	happyCall: { icon: PhoneCall },
+	draftToResume: { icon: FilePenLine },
+};
+
+/** A newer server may send a kind that this release has no words for. */
+export const isKnownNeed = ({ kind }) => kind in LOOKS;
+
+export function NeedRow({ need: { kind, link, params }, action }) {
+	const { t } = useTranslation('home');
+	const format = useFormat();
+	const won = useShownWon();
+	const { amount, month, title, channel, dueDate, incidentDate } = params;
+	const values = {
+		...params,
+		amount: amount && won(amount),
+		month: month && format.month(month, { year: false }),
+		title: title?.[format.language],
+		channel: channel && t(`terms:channel.${channel}`),
+	};
+	return (
+		<Row
+			{...LOOKS[kind]}
+			title={t(`needs.${kind}.title`, values)}
+			subtitle={t(`needs.${kind}.detail`, { ...values, context: (dueDate ?? incidentDate) && 'dated' })}
+			href={link}
+			action={action}
+		/>
+	);
+}
+
