@@ -14,7 +14,10 @@ Notifications.setNotificationHandler({
 
 // Android files every notification under a channel, and asks for permission only once one exists.
 const ensureChannel = (name) =>
-	Notifications.setNotificationChannelAsync(CHANNEL_ID, { name, importance: Notifications.AndroidImportance.HIGH });
+	Notifications.setNotificationChannelAsync(CHANNEL_ID, {
+		name,
+		importance: Notifications.AndroidImportance.HIGH,
+	});
 
 /** 'granted', 'denied' or 'undetermined'. Asks the user nothing. */
 export const notificationPermission = async () => (await Notifications.getPermissionsAsync()).status;

@@ -9,6 +9,10 @@ async function readPermissions() {
 
 /** Each permission as 'granted', 'denied' or 'undetermined'. Read again on return from the phone's settings. */
 export function usePermissions() {
-	const { data = {}, refetch } = useQuery({ queryKey: ['permissions'], queryFn: readPermissions, staleTime: 0 });
+	const { data = {}, refetch } = useQuery({
+		queryKey: ['permissions'],
+		queryFn: readPermissions,
+		staleTime: 0,
+	});
 	return { statuses: data, recheck: refetch };
 }

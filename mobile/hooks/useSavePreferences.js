@@ -6,5 +6,6 @@ import { isCalledOff } from '@/lib/errorText';
 /** Saves a change that the customer made, and says so if it had to be put back. */
 export function useSavePreferences() {
 	const { t } = useTranslation('home');
-	return useUpdatePreferences({ onError: (error) => isCalledOff(error) || toast.error(t('notSaved')) }).mutate;
+	return useUpdatePreferences({ onError: (error) => isCalledOff(error) || toast.error(t('notSaved')) })
+		.mutate;
 }

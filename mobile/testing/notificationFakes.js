@@ -7,7 +7,8 @@ jest.mock('expo-notifications', () => {
 		answer: 'granted',
 		banners: [],
 		listeners: new Set(),
-		tap: (content) => centre.listeners.forEach((listener) => listener({ notification: { request: { content } } })),
+		tap: (content) =>
+			centre.listeners.forEach((listener) => listener({ notification: { request: { content } } })),
 	};
 	return {
 		centre,

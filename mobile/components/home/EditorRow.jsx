@@ -13,14 +13,31 @@ export function EditorRow({ name, moveButtons, switchLabel, icons: [OnIcon, OffI
 	const online = useOnline();
 	return (
 		<View className="flex-1 flex-row flex-wrap items-center justify-end py-1 pr-2">
-			<Text className="shrink grow py-1.5" style={{ flexBasis: isLarge && moveButtons ? '100%' : MIN_NAME_WIDTH * textScale }}>
+			<Text
+				className="shrink grow py-1.5"
+				style={{ flexBasis: isLarge && moveButtons ? '100%' : MIN_NAME_WIDTH * textScale }}
+			>
 				{name}
 			</Text>
 			<View className="flex-row items-center">
 				{moveButtons}
-				<Touchable role="switch" aria-label={switchLabel} aria-checked={isOn} disabled={!online} className="min-w-11 items-center" onPress={onToggle}>
-					<View className={cn('rounded-full border p-2', isOn ? 'border-primary bg-primary' : 'border-outline')}>
-						<Icon as={isOn ? OnIcon : OffIcon} tone={isOn ? 'onPrimary' : 'muted'} size={18} strokeWidth={2} />
+				<Touchable
+					role="switch"
+					aria-label={switchLabel}
+					aria-checked={isOn}
+					disabled={!online}
+					className="min-w-11 items-center"
+					onPress={onToggle}
+				>
+					<View
+						className={cn('rounded-full border p-2', isOn ? 'border-primary bg-primary' : 'border-outline')}
+					>
+						<Icon
+							as={isOn ? OnIcon : OffIcon}
+							tone={isOn ? 'onPrimary' : 'muted'}
+							size={18}
+							strokeWidth={2}
+						/>
 					</View>
 				</Touchable>
 			</View>

@@ -12,7 +12,12 @@ export function FoundInsuranceSheet({ total, onClose }) {
 	const consented = Boolean(useConsent('externalPolicies').data);
 	const outcome =
 		total > 0
-			? { icon: CircleCheck, tone: 'success', title: t('find.found', { count: total }), message: t('find.foundDetail') }
+			? {
+					icon: CircleCheck,
+					tone: 'success',
+					title: t('find.found', { count: total }),
+					message: t('find.foundDetail'),
+				}
 			: { icon: FileSearch, title: t('find.none'), message: t('find.noneDetail') };
 
 	return (

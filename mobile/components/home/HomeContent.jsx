@@ -40,7 +40,8 @@ export function HomeContent({ home, onRetry }) {
 	const find = useFindInsurance();
 	// A section that failed has no total, and must not read as "no contracts".
 	const hasNoContracts = home.contracts?.total === 0;
-	const saysSomething = (name) => !hasNoContracts || name === 'health' || (name === 'coverage' && home.coverage?.consented);
+	const saysSomething = (name) =>
+		!hasNoContracts || name === 'health' || (name === 'coverage' && home.coverage?.consented);
 	const widgets = preferences.widgetOrder.filter(
 		(name) => WIDGETS.includes(name) && !preferences.hiddenWidgets.includes(name) && saysSomething(name),
 	);
@@ -51,14 +52,27 @@ export function HomeContent({ home, onRetry }) {
 		<>
 			<Welcome name={home.name} hasAmounts={!hasNoContracts} />
 			{mayMissNeeds && (
-				<Banner tone="warning" message={t('needs.incomplete')} action={{ label: t('common:retry'), onPress: () => onRetry() }} />
+				<Banner
+					tone="warning"
+					message={t('needs.incomplete')}
+					action={{ label: t('common:retry'), onPress: () => onRetry() }}
+				/>
 			)}
 			<Guarded title={t('needs.title')} onRetry={onRetry}>
-				<NeedsYou needs={home.needs} snoozed={home.snoozed} saysAllClear={!hasNoContracts && home.failed.length === 0} />
+				<NeedsYou
+					needs={home.needs}
+					snoozed={home.snoozed}
+					saysAllClear={!hasNoContracts && home.failed.length === 0}
+				/>
 			</Guarded>
 			{hasNoContracts && (
 				<Card className="py-0">
-					<EmptyState icon={FileSearch} title={t('empty.title')} message={t('empty.message')} action={find.button} />
+					<EmptyState
+						icon={FileSearch}
+						title={t('empty.title')}
+						message={t('empty.message')}
+						action={find.button}
+					/>
 				</Card>
 			)}
 			{find.sheet}
@@ -67,7 +81,13 @@ export function HomeContent({ home, onRetry }) {
 			{widgets.map((name) => (
 				<AreaWidget key={name} name={name} data={home[name]} onRetry={onRetry} />
 			))}
-			<Button variant="link" size="small" icon={LayoutDashboard} label={t('homeEditor.title')} href="/home-editor" />
+			<Button
+				variant="link"
+				size="small"
+				icon={LayoutDashboard}
+				label={t('homeEditor.title')}
+				href="/home-editor"
+			/>
 		</>
 	);
 }

@@ -37,8 +37,17 @@ function Pins({ pins }) {
 
 	return (
 		<>
-			<Widget title={t('pins.title')} aside={t('pins.count', { count: pins.length, max: MAX_PINS })} className="px-0 py-1">
-				<SortableList ids={pins} nameOf={nameOf} renderRow={renderRow} onReorder={(pinnedMenus) => save({ pinnedMenus })} />
+			<Widget
+				title={t('pins.title')}
+				aside={t('pins.count', { count: pins.length, max: MAX_PINS })}
+				className="px-0 py-1"
+			>
+				<SortableList
+					ids={pins}
+					nameOf={nameOf}
+					renderRow={renderRow}
+					onReorder={(pinnedMenus) => save({ pinnedMenus })}
+				/>
 				{pins.length === 0 && (
 					<Text tone="muted" className="px-4 py-3">
 						{t('pins.none')}
@@ -63,7 +72,10 @@ function Suggestions({ isOn }) {
 	const { t } = useTranslation('home');
 	const save = useSavePreferences();
 	const clear = useClearMenuUsage();
-	const outcome = { onSuccess: () => toast.success(t('frequent.cleared')), onError: (error) => toast.error(error) };
+	const outcome = {
+		onSuccess: () => toast.success(t('frequent.cleared')),
+		onError: (error) => toast.error(error),
+	};
 	return (
 		<Widget title={t('frequent.title')}>
 			<Toggle

@@ -26,7 +26,11 @@ export function PermissionSettings() {
 					icon={icon}
 					title={t(`permissions.${name}`)}
 					subtitle={t(`permissions.${name}Use`)}
-					trailing={statuses[name] && <Badge label={t(`permissions.${statuses[name]}`)} tone={TONES[statuses[name]]} />}
+					trailing={
+						statuses[name] && (
+							<Badge label={t(`permissions.${statuses[name]}`)} tone={TONES[statuses[name]]} />
+						)
+					}
 				/>
 			))}
 			{!openDeviceSettings && (

@@ -68,7 +68,9 @@ export function SearchScreen() {
 				enterKeyHint="search"
 				clearButtonMode="while-editing"
 			/>
-			<View aria-live="polite">{query.trim() ? <Results results={results} /> : <Examples onChoose={setQuery} />}</View>
+			<View aria-live="polite">
+				{query.trim() ? <Results results={results} /> : <Examples onChoose={setQuery} />}
+			</View>
 		</Screen>
 	);
 }

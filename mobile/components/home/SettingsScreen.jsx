@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { SignOutButton } from '@/components/account/SignOutButton';
 import { NotificationSettings } from '@/components/notifications/NotificationSettings';
 import { ChipGroup, Screen, Text, Toggle, Widget } from '@/components/ui';
 import { useDisplay } from '@/hooks/useDisplay';
@@ -57,6 +58,7 @@ export function SettingsScreen() {
 				<ServiceRow id="profile" />
 				<ServiceRow id="security" />
 			</Widget>
+			<SignOutButton />
 		</Screen>
 	);
 }

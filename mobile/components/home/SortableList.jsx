@@ -34,7 +34,10 @@ function DraggableRow({ id, held, shift, onHeight, onDrag, onDrop, children }) {
 		.onEnd(({ translationY }, finished) => onDrop(finished ? translationY : 0));
 
 	return (
-		<Animated.View style={[{ zIndex: held ? 1 : 0 }, style]} onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
+		<Animated.View
+			style={[{ zIndex: held ? 1 : 0 }, style]}
+			onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+		>
 			<View className={cn('flex-row rounded-lg', held && 'bg-link-soft')}>
 				<GestureDetector gesture={pan}>
 					<View collapsable={false} testID={`drag-${id}`} className="w-11 items-center justify-center">
@@ -58,7 +61,12 @@ export function SortableList({ ids, nameOf, renderRow, onReorder }) {
 	// A dropped row stays where it is until the new order arrives, or it would jump back for a frame.
 	if (drag && drag.order !== ids.join()) setDrag(null);
 
-	const positionAfter = (from, offset) => dropPosition(ids.map((id) => heights[id]), from, offset);
+	const positionAfter = (from, offset) =>
+		dropPosition(
+			ids.map((id) => heights[id]),
+			from,
+			offset,
+		);
 
 	function follow(from, offset) {
 		const to = positionAfter(from, offset);

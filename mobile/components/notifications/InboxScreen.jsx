@@ -83,7 +83,9 @@ export function InboxScreen() {
 				header={header}
 				footer={<PermissionBanner />}
 				empty={{ icon: Bell, title: t('empty'), message: t('emptyDetail') }}
-				renderItem={(notification) => <NotificationRow notification={notification} onRead={markRead.mutate} />}
+				renderItem={(notification) => (
+					<NotificationRow notification={notification} onRead={markRead.mutate} />
+				)}
 			/>
 		</Screen>
 	);

@@ -29,7 +29,9 @@ export function NotificationSettings() {
 								onChange={(enabled) => channel.setEnabled(kind, enabled)}
 							/>
 						))}
-						{notifyPrefs.marketing && lacksConsent && <Banner tone="warning" message={t('needsConsent')} href="/profile" />}
+						{notifyPrefs.marketing && lacksConsent && (
+							<Banner tone="warning" message={t('needsConsent')} href="/profile" />
+						)}
 					</>
 				)}
 			</QueryView>

@@ -18,7 +18,15 @@ export function PermissionBanner({ className }) {
 	}
 	if (statuses.notifications === 'denied') {
 		const action = openDeviceSettings && { label: t('home:permissions.open'), onPress: openDeviceSettings };
-		return <Banner className={className} tone="muted" icon={BellOff} message={t('permission.denied')} action={action} />;
+		return (
+			<Banner
+				className={className}
+				tone="muted"
+				icon={BellOff}
+				message={t('permission.denied')}
+				action={action}
+			/>
+		);
 	}
 	return null;
 }

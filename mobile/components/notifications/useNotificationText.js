@@ -17,8 +17,13 @@ export function useNotificationText() {
 	}
 
 	return ({ area, event, params }) => {
-		const values = Object.fromEntries(Object.entries(params).map(([name, value]) => [name, shown(name, value)]));
+		const values = Object.fromEntries(
+			Object.entries(params).map(([name, value]) => [name, shown(name, value)]),
+		);
 		// The second keys are for news from a server that is newer than this app.
-		return { title: t([`areas.${area}`, 'title']), body: t([`${area}:notifications.${event}`, 'unknown'], values) };
+		return {
+			title: t([`areas.${area}`, 'title']),
+			body: t([`${area}:notifications.${event}`, 'unknown'], values),
+		};
 	};
 }

@@ -17,11 +17,19 @@ function ClaimChip({ id, claimNumber, incidentType, state, paidAmount }) {
 		<Row
 			href={`/claims/${id}`}
 			title={t(`terms:incidentType.${incidentType}`)}
-			subtitle={state === 'paid' ? t('claims.paid', { amount: won(paidAmount) }) : t('claims.number', { claimNumber })}
+			subtitle={
+				state === 'paid' ? t('claims.paid', { amount: won(paidAmount) }) : t('claims.number', { claimNumber })
+			}
 			trailing={<Badge label={t(`terms:claimState.${state}`)} tone={tone} />}
 		>
 			{statesAhead(state).length > 0 && (
-				<Steps className="mb-1" current={stepOf(state)} total={STEPS} tone={tone} label={t('claims.step', { step: stepOf(state), total: STEPS })} />
+				<Steps
+					className="mb-1"
+					current={stepOf(state)}
+					total={STEPS}
+					tone={tone}
+					label={t('claims.step', { step: stepOf(state), total: STEPS })}
+				/>
 			)}
 		</Row>
 	);
@@ -29,7 +37,10 @@ function ClaimChip({ id, claimNumber, incidentType, state, paidAmount }) {
 
 export function ClaimsWidget({ items }) {
 	const { t } = useTranslation('home');
-	const link = items.length > 0 ? { label: t('claims.all'), href: '/claims' } : { label: t('claims.start'), href: '/claims/start' };
+	const link =
+		items.length > 0
+			? { label: t('claims.all'), href: '/claims' }
+			: { label: t('claims.start'), href: '/claims/start' };
 	return (
 		<Widget title={t('claims.title')} link={link}>
 			{items.map((claim) => (

@@ -17,8 +17,14 @@ export function ContractsWidget({ total, items }) {
 					key={id}
 					href={`/contracts/${id}`}
 					title={productName}
-					subtitle={nextDueDate ? t('contracts.next', { amount: won(premium), nextDueDate }) : t('contracts.nothingNext')}
-					trailing={<Badge label={t(`terms:contractStatus.${status}`)} tone={CONTRACT_STATUS_TONES[status]} />}
+					subtitle={
+						nextDueDate
+							? t('contracts.next', { amount: won(premium), nextDueDate })
+							: t('contracts.nothingNext')
+					}
+					trailing={
+						<Badge label={t(`terms:contractStatus.${status}`)} tone={CONTRACT_STATUS_TONES[status]} />
+					}
 				/>
 			))}
 		</Widget>

@@ -19,7 +19,10 @@ export function FrequentMenus({ ids, preferences: { pinnedMenus, suggestMenus } 
 
 	function pin(id) {
 		if (canPinMore(pinnedMenus)) save({ pinnedMenus: [...pinnedMenus, id] });
-		else toast.info(t('pins.full', { max: MAX_PINS }), { action: { label: t('common:edit'), href: '/menu-editor' } });
+		else
+			toast.info(t('pins.full', { max: MAX_PINS }), {
+				action: { label: t('common:edit'), href: '/menu-editor' },
+			});
 	}
 
 	return (

@@ -6,7 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 
-const ICONS = { openApplication: CalendarCheck, checkIn: Footprints, screeningDue: HeartPulse, explore: Stethoscope };
+const ICONS = {
+	openApplication: CalendarCheck,
+	checkIn: Footprints,
+	screeningDue: HeartPulse,
+	explore: Stethoscope,
+};
 
 /** What health care has for this customer today. Its second line says why it was chosen. */
 export function HealthBanner({ reason, link, params: { title, state, streak, dueDate } }) {

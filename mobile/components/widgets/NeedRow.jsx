@@ -50,4 +50,3 @@ export function NeedRow({ need: { kind, link, params }, action }) {
 		/>
 	);
 }
-

@@ -38,11 +38,19 @@ export function NeedsYou({ saysAllClear, ...lists }) {
 
 	function putOff(id) {
 		const undo = { label: t('needs.undo'), onPress: () => endSnooze.mutate(id, showFailure) };
-		snooze.mutate(id, { ...showFailure, onSuccess: ({ endsAt }) => toast.info(t('needs.snoozedUntil', { endsAt }), { action: undo }) });
+		snooze.mutate(id, {
+			...showFailure,
+			onSuccess: ({ endsAt }) => toast.info(t('needs.snoozedUntil', { endsAt }), { action: undo }),
+		});
 	}
 
 	const actionFor = (mutation, id, props) => (
-		<IconButton className="-mr-3" needsServer loading={mutation.isPending && mutation.variables === id} {...props} />
+		<IconButton
+			className="-mr-3"
+			needsServer
+			loading={mutation.isPending && mutation.variables === id}
+			{...props}
+		/>
 	);
 	const allClear = <Row icon={CircleCheck} tone="success" title={t('needs.none')} />;
 
@@ -57,7 +65,11 @@ export function NeedsYou({ saysAllClear, ...lists }) {
 					action={
 						need.urgent
 							? undefined
-							: actionFor(snooze, need.id, { icon: AlarmClock, label: t('needs.snooze'), onPress: () => putOff(need.id) })
+							: actionFor(snooze, need.id, {
+									icon: AlarmClock,
+									label: t('needs.snooze'),
+									onPress: () => putOff(need.id),
+								})
 					}
 				/>
 			))}
@@ -69,7 +81,11 @@ export function NeedsYou({ saysAllClear, ...lists }) {
 				/>
 			)}
 			{snoozed.length > 0 && (
-				<Expander open={showsSnoozed} label={t('needs.snoozed', { count: snoozed.length })} onChange={setShowsSnoozed} />
+				<Expander
+					open={showsSnoozed}
+					label={t('needs.snoozed', { count: snoozed.length })}
+					onChange={setShowsSnoozed}
+				/>
 			)}
 			{showsSnoozed &&
 				snoozed.map((need) => (

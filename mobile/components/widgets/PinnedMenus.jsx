@@ -14,7 +14,10 @@ const FOUR_COLUMN_WIDTH = 360;
 function Tile({ icon, tone = 'link', label, columns, ...props }) {
 	return (
 		<View className="p-1" style={{ width: `${100 / columns}%` }}>
-			<Touchable className="grow items-center justify-start gap-1.5 rounded-lg bg-card px-0.5 py-3" {...props}>
+			<Touchable
+				className="grow items-center justify-start gap-1.5 rounded-lg bg-card px-0.5 py-3"
+				{...props}
+			>
 				<Icon as={icon} tone={tone} size={24} />
 				<Text variant="label" className="text-center">
 					{label}
@@ -50,9 +53,23 @@ export function PinnedMenus({ ids }) {
 				<Tile key={id} columns={columns} icon={SERVICE_ICONS[id]} label={tile[language]} href={path} />
 			))}
 			{pins.length % columns === 0 ? (
-				<Button variant="link" size="small" className="-mb-2 w-full" icon={Pencil} label={editor.name[language]} href={editor.path} />
+				<Button
+					variant="link"
+					size="small"
+					className="-mb-2 w-full"
+					icon={Pencil}
+					label={editor.name[language]}
+					href={editor.path}
+				/>
 			) : (
-				<Tile columns={columns} icon={Pencil} tone="muted" label={t('common:edit')} aria-label={editor.name[language]} href={editor.path} />
+				<Tile
+					columns={columns}
+					icon={Pencil}
+					tone="muted"
+					label={t('common:edit')}
+					aria-label={editor.name[language]}
+					href={editor.path}
+				/>
 			)}
 		</View>
 	);

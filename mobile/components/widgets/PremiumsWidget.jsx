@@ -23,7 +23,10 @@ export function PremiumsWidget({ month, total, paid, overdue }) {
 					<Text variant="title" maxScale={1.6}>
 						{won(total)}
 					</Text>
-					<Badge label={t(paid < total ? 'premiums.toPay' : 'premiums.allPaid')} tone={paid < total ? 'link' : 'success'} />
+					<Badge
+						label={t(paid < total ? 'premiums.toPay' : 'premiums.allPaid')}
+						tone={paid < total ? 'link' : 'success'}
+					/>
 				</View>
 			)}
 			{paid > 0 && paid < total && (

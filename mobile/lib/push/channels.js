@@ -47,7 +47,9 @@ export function createLocalChannel() {
 		raise() {
 			if (!isKindOn(switches, 'claims')) return false;
 			const event = TEST_STATES[raised++ % TEST_STATES.length];
-			handlers.forEach((handler) => handler({ kind: 'claims', area: 'notifications', event, params: {}, link: '/claims' }));
+			handlers.forEach((handler) =>
+				handler({ kind: 'claims', area: 'notifications', event, params: {}, link: '/claims' }),
+			);
 			return true;
 		},
 	};

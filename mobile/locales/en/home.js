@@ -17,8 +17,14 @@ export default {
 		snoozedUntil: 'We will remind you by {{endsAt, date}}.',
 		undo: 'Undo',
 		bringBack: 'Bring back',
-		consultationToday: { title: 'Your expert consultation', detail: '{{startsAt, relativeDay}} at {{startsAt, time}} · {{channel}}' },
-		appointmentToday: { title: 'Your health appointment', detail: '{{startsAt, relativeDay}} at {{startsAt, time}} · {{title}}' },
+		consultationToday: {
+			title: 'Your expert consultation',
+			detail: '{{startsAt, relativeDay}} at {{startsAt, time}} · {{channel}}',
+		},
+		appointmentToday: {
+			title: 'Your health appointment',
+			detail: '{{startsAt, relativeDay}} at {{startsAt, time}} · {{title}}',
+		},
 		docsRequested: {
 			title: 'Send the documents we asked for',
 			detail: 'Claim {{claimNumber}}',
@@ -30,8 +36,15 @@ export default {
 			detail: '{{amount}} · {{productName}}',
 		},
 		staffQuestion: { title: 'The care team has a question', detail: '{{title}}' },
-		draftExpiring: { title: 'Finish your claim to keep it', detail: 'The draft will be deleted on {{deletesOn, date}}' },
-		unreadReply: { title_one: 'You have a new reply', title_other: 'You have {{count}} new replies', detail: 'Chat with us' },
+		draftExpiring: {
+			title: 'Finish your claim to keep it',
+			detail: 'The draft will be deleted on {{deletesOn, date}}',
+		},
+		unreadReply: {
+			title_one: 'You have a new reply',
+			title_other: 'You have {{count}} new replies',
+			detail: 'Chat with us',
+		},
 		premiumDueSoon: { title: 'Premium due {{dueDate, date}}', detail: '{{amount}} · {{productName}}' },
 		happyCall: { title: 'Confirm your new contract', detail: '5 questions · {{productName}}' },
 		draftToResume: {
@@ -40,14 +53,18 @@ export default {
 			detail_dated: 'For {{incidentDate, date}} · saved at step {{step}}',
 		},
 	},
-	empty: { title: 'No contracts yet', message: 'Already insured? We can look up the contracts in your name.' },
+	empty: {
+		title: 'No contracts yet',
+		message: 'Already insured? We can look up the contracts in your name.',
+	},
 	find: {
 		title: 'Find my insurance',
 		found_one: 'We found 1 contract',
 		found_other: 'We found {{count}} contracts',
 		foundDetail: 'You will see your contracts on Home from now on.',
 		none: 'You have no contracts with us',
-		noneDetail: 'We searched with your verified identity. If you have only just signed one, try again in a few days.',
+		noneDetail:
+			'We searched with your verified identity. If you have only just signed one, try again in a few days.',
 		others: 'Insured elsewhere?',
 		othersDetail: 'With your consent, we can show your policies from other insurers too.',
 		connect: 'Look up other insurers',
@@ -65,7 +82,8 @@ export default {
 		title: 'Frequently used',
 		clear: 'Clear',
 		suggest: 'Suggest menus to pin',
-		suggestDetail: 'From what you open often. Your pins never move by themselves. Switching this off erases the history.',
+		suggestDetail:
+			'From what you open often. Your pins never move by themselves. Switching this off erases the history.',
 		clearHistory: 'Clear usage history',
 		cleared: 'Usage history cleared',
 	},
@@ -118,7 +136,10 @@ export default {
 			why_one: 'You checked in yesterday. Keep it going',
 			why_other: 'Keep your {{count}}-day streak going',
 		},
-		screeningDue: { title: '{{title}} is due', why: 'For your age, by {{dueDate, date}}. We can book it for you' },
+		screeningDue: {
+			title: '{{title}} is due',
+			why: 'For your age, by {{dueDate, date}}. We can book it for you',
+		},
 		explore: { title: 'Health help, at any hour', why: 'Ask a nurse, or let us book a hospital for you' },
 	},
 	sort: { up: 'Move {{name}} up', down: 'Move {{name}} down' },

@@ -30,7 +30,8 @@ export default {
 		marketingDetail: 'Only with your marketing consent',
 	},
 	needsConsent: 'You have not given marketing consent, so none will be sent. Give it in Personal details.',
-	whileOpen: 'Alerts arrive while the app is open. Every claim and payment update is kept in your inbox either way.',
+	whileOpen:
+		'Alerts arrive while the app is open. Every claim and payment update is kept in your inbox either way.',
 	permission: {
 		offer: 'See updates as banners on this device.',
 		allow: 'Allow notifications',
