@@ -8,6 +8,7 @@ import { useClearMenuUsage } from '@/api/menuUsage';
 import { Button, Icon, Text, toast, Toggle, Widget } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useSavePreferences } from '@/hooks/useSavePreferences';
+import { cn } from '@/lib/cn';
 import { EditorRow } from './EditorRow';
 import { EditorScreen } from './EditorScreen';
 import { SERVICE_ICONS } from './serviceIcons';
@@ -55,8 +56,8 @@ function Pins({ pins }) {
 				)}
 			</Widget>
 			<Widget title={t('pins.others')} className="px-0 py-1">
-				{MENUS.filter((id) => !pins.includes(id)).map((id) => (
-					<View key={id} className="flex-row items-center">
+				{MENUS.filter((id) => !pins.includes(id)).map((id, index) => (
+					<View key={id} className={cn('flex-row items-center border-border', index > 0 && 'border-t')}>
 						<View className="w-11 items-center">
 							<Icon as={SERVICE_ICONS[id]} tone="link" size={20} />
 						</View>

@@ -16,7 +16,7 @@ import { dropPosition, wayMade } from './dropPosition';
 const MAKE_WAY = { duration: 150 };
 
 /** `shift` is how far the row stands aside for the one being dragged, and null while none is. */
-function DraggableRow({ id, held, shift, onHeight, onDrag, onDrop, children }) {
+function DraggableRow({ id, isFirst, held, shift, onHeight, onDrag, onDrop, children }) {
 	const online = useOnline();
 	const offset = useSharedValue(0);
 	const style = useAnimatedStyle(() => {
@@ -38,7 +38,7 @@ function DraggableRow({ id, held, shift, onHeight, onDrag, onDrop, children }) {
 			style={[{ zIndex: held ? 1 : 0 }, style]}
 			onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
 		>
-			<View className={cn('flex-row rounded-lg', held && 'bg-link-soft')}>
+			<View className={cn('flex-row border-border', !isFirst && 'border-t', held && 'bg-link-soft')}>
 				<GestureDetector gesture={pan}>
 					<View collapsable={false} testID={`drag-${id}`} className="w-11 items-center justify-center">
 						<Icon as={GripVertical} size={20} />
@@ -94,6 +94,7 @@ export function SortableList({ ids, nameOf, renderRow, onReorder }) {
 		<DraggableRow
 			key={id}
 			id={id}
+			isFirst={index === 0}
 			held={drag?.from === index}
 			shift={drag && wayMade(index, drag) * heights[ids[drag.from]]}
 			onHeight={(height) => setHeights((known) => ({ ...known, [id]: height }))}

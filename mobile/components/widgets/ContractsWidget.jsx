@@ -6,24 +6,30 @@ import { useShownWon } from '@/hooks/useShownWon';
 export function ContractsWidget({ total, items }) {
 	const { t } = useTranslation('home');
 	const won = useShownWon();
+
+	function premiumLine({ status, premium, cycle, nextDueDate }) {
+		if (nextDueDate) return t('contracts.next', { amount: won(premium), nextDueDate });
+		if (status === 'pendingConfirmation') return `${t(`terms:cycle.${cycle}`)} · ${won(premium)}`;
+		return t('contracts.nothingNext');
+	}
+
 	return (
 		<Widget
 			title={t('contracts.title')}
 			aside={t('contracts.count', { count: total })}
 			link={{ label: t('contracts.all'), href: '/contracts' }}
 		>
-			{items.map(({ id, productName, status, premium, nextDueDate }) => (
+			{items.map(({ id, productName, ...contract }) => (
 				<Row
 					key={id}
 					href={`/contracts/${id}`}
 					title={productName}
-					subtitle={
-						nextDueDate
-							? t('contracts.next', { amount: won(premium), nextDueDate })
-							: t('contracts.nothingNext')
-					}
+					subtitle={premiumLine(contract)}
 					trailing={
-						<Badge label={t(`terms:contractStatus.${status}`)} tone={CONTRACT_STATUS_TONES[status]} />
+						<Badge
+							label={t(`terms:contractStatus.${contract.status}`)}
+							tone={CONTRACT_STATUS_TONES[contract.status]}
+						/>
 					}
 				/>
 			))}

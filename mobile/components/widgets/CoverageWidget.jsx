@@ -28,11 +28,18 @@ export function CoverageWidget({ consented, insurerCount, perCategory }) {
 		>
 			<Segments className="mb-2.5" tones={perCategory.map((row) => STANDING_TONES[standing(row)])} />
 			<Text>{t('coverage.enough', { count: enough, total: perCategory.length })}</Text>
-			{['none', 'short'].filter(namesOf).map((kind) => (
-				<Text key={kind} variant="label" tone="muted">
-					<Text tone={STANDING_TONES[kind]}>{t(`coverage.${kind}`)}</Text> {namesOf(kind)}
+			{consented ? (
+				['none', 'short'].filter(namesOf).map((kind) => (
+					<Text key={kind} variant="label" tone="muted">
+						<Text tone={STANDING_TONES[kind]}>{t(`coverage.${kind}`)}</Text> {namesOf(kind)}
+					</Text>
+				))
+			) : (
+				// Naming gaps would mislead: another insurer may well fill them.
+				<Text variant="label" tone="muted">
+					{t('coverage.othersNotCounted')}
 				</Text>
-			))}
+			)}
 		</Widget>
 	);
 }

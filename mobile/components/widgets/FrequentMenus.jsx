@@ -21,7 +21,7 @@ export function FrequentMenus({ ids, preferences: { pinnedMenus, suggestMenus } 
 		if (canPinMore(pinnedMenus)) save({ pinnedMenus: [...pinnedMenus, id] });
 		else
 			toast.info(t('pins.full', { max: MAX_PINS }), {
-				action: { label: t('common:edit'), href: '/menu-editor' },
+				action: { label: t('pins.edit'), href: '/menu-editor' },
 			});
 	}
 

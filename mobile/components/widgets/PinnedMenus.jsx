@@ -66,7 +66,7 @@ export function PinnedMenus({ ids }) {
 					columns={columns}
 					icon={Pencil}
 					tone="muted"
-					label={t('common:edit')}
+					label={t('pins.edit')}
 					aria-label={editor.name[language]}
 					href={editor.path}
 				/>

@@ -73,6 +73,7 @@ export default {
 	pins: {
 		title: 'Pinned menus',
 		count: '{{count}} of {{max}}',
+		edit: 'Edit',
 		others: 'Other services',
 		pin: 'Pin {{name}}',
 		none: 'Nothing is pinned. Add a service from the list below.',
@@ -94,6 +95,8 @@ export default {
 		oursOnly: 'Our contracts only',
 		enough_one: '1 of {{total}} areas is covered enough',
 		enough_other: '{{count}} of {{total}} areas are covered enough',
+		enough_zero: 'All {{total}} areas fall short',
+		othersNotCounted: 'Any cover that you have elsewhere is not counted yet',
 		none: 'No cover:',
 		short: 'Short:',
 		see: 'See your cover',

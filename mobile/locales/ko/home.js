@@ -63,6 +63,7 @@ export default {
 	pins: {
 		title: '고정 메뉴',
 		count: '{{count}}/{{max}}',
+		edit: '편집',
 		others: '다른 서비스',
 		pin: '{{name}} 고정',
 		none: '고정한 메뉴가 없습니다. 아래에서 서비스를 추가해 보세요.',
@@ -83,6 +84,7 @@ export default {
 		oursOnly: '당사 계약 기준',
 		enough_zero: '{{total}}개 보장 모두 보완이 필요합니다',
 		enough_other: '{{total}}개 보장 중 {{count}}개가 충분합니다',
+		othersNotCounted: '다른 보험사의 보장은 아직 반영되지 않았습니다',
 		none: '미가입:',
 		short: '부족:',
 		see: '내 보장 보기',
