@@ -1,0 +1,143 @@
+import { fileURLToPath } from 'node:url';
+import { BACK_DIGITS, idCardPhoto, ORIENTATIONS, visibleDigits } from '../mobile/testing/idCard.js';
+import { claimFields } from '../server/claims/fixtures.js';
+import { expect, SMALL_PHONE, test } from './fixtures.js';
+
+const RECEIPT = fileURLToPath(new URL('../server/sandbox/samples/receipt.jpg', import.meta.url));
+
+async function choose(page, files, button = 'Choose from album') {
+	const opened = page.waitForEvent('filechooser');
+	await page.getByRole('button', { name: button }).click();
+	await (await opened).setFiles(files);
+}
+
+const pickToday = (page) =>
+	page
+		.getByRole('radio', { name: /\d{4}$/, disabled: false })
+		.last()
+		.click();
+
+async function draftAtStep4(server) {
+	const demo = await server.signIn('demo');
+	const fields = { ...(await claimFields(demo)), incidentDate: server.ctx.today(), step: 4 };
+	const { id } = await demo.ok.post('/claims', fields);
+	return { demo, path: `/claims/drafts/${id}`, read: () => demo.ok.get(`/claims/${id}`) };
+}
+
+test('acceptance check 4: a claim resumes at step 3, is filed with a photo, and Home shows it paid', async ({
+	app,
+	page,
+	server,
+}) => {
+	await app.open('/claims/start', { as: 'demo' });
+	await app.check();
+	await app.tap(/New claim/);
+	await page.getByRole('radio', { name: /든든 종신보험/ }).click();
+	await app.tap('Next');
+	await page.getByRole('radio', { name: 'Surgery' }).click();
+	await app.check();
+	await pickToday(page);
+	await app.tap('Next');
+	await page.getByLabel('Hospital').pressSequentially('새봄 의원');
+	await page.getByLabel('Diagnosis code').pressSequentially('k35.8');
+	await expect(app.screen.getByText('Saved', { exact: true })).toBeVisible();
+
+	await app.open('/claims/start');
+	await app.tap(/Step 3 of 5/);
+	await expect(page.getByLabel('Hospital')).toHaveValue('새봄 의원');
+	await expect(page.getByLabel('Diagnosis code')).toHaveValue('K35.8');
+	await app.tap('Next');
+	await choose(page, { name: 'bill.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.7') });
+	await expect(app.screen.getByText(/is not a photo/)).toBeVisible();
+	await choose(page, RECEIPT);
+	await expect(app.screen.getByText(/^Uploaded/)).toBeVisible();
+	await app.check();
+	await app.tap('Next');
+	await page.getByRole('radio', { name: /5678/ }).click();
+	await app.check();
+	await app.tap('Submit claim');
+
+	const number = await app.screen.getByText(/^\d{4}-\d{6}$/).textContent();
+	await app.tap('Go to Home');
+	await expect(app.screen.getByText('Surgery · Submitted')).toBeVisible();
+	for (const command of [['review'], ['approve', '--amount', '300,000'], ['pay']]) {
+		expect(await server.staffCli('claims', ['claims', ...command, number])).toMatchObject({ code: 0 });
+	}
+	await app.screen.getByText('Surgery · Paid').click();
+	await expect(app.screen.getByText('₩300,000')).toBeVisible();
+	await app.check();
+});
+
+test('acceptance checks 2 and 3: a re-claim takes six taps from Home, and is absent after 200 days', async ({
+	app,
+	page,
+	context,
+}) => {
+	await app.open('/', { as: 'demo' });
+	await app.tap('Claim');
+	await app.tap(/Same as last paid claim/);
+	await expect(app.screen.getByText('Step 4 of 5')).toBeVisible();
+	await expect(app.screen.getByText(/Hospitalisation · 한빛병원 · J18\.9/)).toBeVisible();
+	await pickToday(page);
+	await choose(page, RECEIPT, 'Take a photo');
+	await expect(app.screen.getByText('Receipt 1')).toBeVisible();
+	await app.tap('Next');
+	await app.tap('Submit claim');
+	await expect(app.screen.getByText('Claim submitted')).toBeVisible();
+
+	await context.clearCookies();
+	await page.evaluate(() => localStorage.clear());
+	await page.setViewportSize(SMALL_PHONE);
+	await app.open('/claims/start', { as: 'senior' });
+	await expect(app.screen.getByText('New claim')).toBeVisible();
+	await expect(page.getByText('Same as last paid claim')).toHaveCount(0);
+	await app.check();
+});
+
+test('field case 12: in every EXIF orientation the uploaded identity card has lost its back digits', async ({
+	app,
+	page,
+	server,
+}) => {
+	const { demo, path, read } = await draftAtStep4(server);
+	await app.open(path, { as: 'demo' });
+	await page.getByRole('radio', { name: 'ID card' }).click();
+	const card = page.getByRole('img', { name: 'Your ID card with the black box' });
+	for (const orientation of ORIENTATIONS) {
+		await choose(page, { name: 'card.jpg', mimeType: 'image/jpeg', buffer: await idCardPhoto(orientation) });
+		const { width, height } = await card.boundingBox();
+		await card.click({ position: { x: BACK_DIGITS.x * width, y: BACK_DIGITS.y * height } });
+		if (orientation === 1) await app.check();
+		await app.tap('The digits are covered');
+		await expect(card).toBeHidden();
+	}
+
+	await expect.poll(async () => (await read()).documents.length).toBe(ORIENTATIONS.length);
+	for (const { mediaId } of (await read()).documents) {
+		expect(await visibleDigits(await demo.ok.get(`/media/${mediaId}`))).toEqual({ front: true, back: false });
+	}
+});
+
+test('acceptance check 5: with the camera refused only the album shows, and its photo waits out being offline', async ({
+	app,
+	page,
+	context,
+	server,
+}) => {
+	const { path, read } = await draftAtStep4(server);
+	// Granting a list of permissions refuses every other one.
+	await context.grantPermissions([]);
+	await app.open(path, { as: 'demo' });
+	await expect(page.getByRole('button', { name: 'Choose from album' })).toBeVisible();
+	await expect(page.getByRole('button', { name: 'Take a photo' })).toHaveCount(0);
+
+	await context.setOffline(true);
+	await choose(page, RECEIPT);
+	await expect(app.screen.getByText('Waiting to upload')).toBeVisible();
+	await app.tap('Next');
+	await expect(page.getByRole('button', { name: 'Submit claim' })).toBeDisabled();
+	await context.setOffline(false);
+	await expect
+		.poll(read, { timeout: 20_000 })
+		.toMatchObject({ state: 'draft', step: 5, documents: [{ kind: 'receipt' }] });
+});
