@@ -1,5 +1,7 @@
 import { CONTENT_FIELDS } from './draft.js';
 
+export const hasEdits = (local) => Object.keys(local?.edits ?? {}).length > 0;
+
 const same = (a, b) => (a ?? null) === (b ?? null);
 
 /**
@@ -25,8 +27,7 @@ export const mayResolve = (problemCode, edits) =>
 
 /** The draft as its customer sees it: the unsent edits over the copy that they were made on. */
 export function withEdits(id, serverCopy, local) {
-	const edits = local?.edits ?? {};
-	const base = (Object.keys(edits).length > 0 ? local.saved : serverCopy) ?? local?.saved ?? serverCopy;
+	const base = (hasEdits(local) ? local.saved : serverCopy) ?? local?.saved ?? serverCopy;
 	const documents = (serverCopy ?? base)?.documents ?? [];
-	return { id, state: 'draft', step: 1, documentRound: 1, ...base, ...edits, documents };
+	return { id, state: 'draft', step: 1, documentRound: 1, ...base, ...local?.edits, documents };
 }

@@ -1,4 +1,4 @@
-import { editsSince, mayResolve } from '@insurance-claims/domain/claims/sync';
+import { editsSince, hasEdits, mayResolve } from '@insurance-claims/domain/claims/sync';
 import { createSlice } from '@reduxjs/toolkit';
 
 // `unsent` holds, by claim id, only what the server does not have yet:
@@ -8,8 +8,6 @@ import { createSlice } from '@reduxjs/toolkit';
 //   photos      { id, kind, name, failure }, whose id names an encrypted file
 //   problem     { code, details } of a refusal that the customer has to settle
 // `pick` is set while the camera or album is open, because Android may close the app meanwhile.
-
-const hasEdits = (work) => Object.keys(work.edits).length > 0;
 
 function open(state, { id, saved }) {
 	const work = (state.unsent[id] ??= { saved: null, edits: {}, unanswered: [], photos: [], problem: null });

@@ -44,7 +44,7 @@ export default function ClaimDraftSync() {
 		const pick = selectPick(store.getState());
 		if (pick) {
 			router.navigate(pick.path);
-			recoverPick(pick).catch(toast.error);
+			recoverPick(pick).then(([refused]) => refused && toast.error(refused), toast.error);
 		}
 		return () => unmaskedCard.update({ card: null });
 	}, []);

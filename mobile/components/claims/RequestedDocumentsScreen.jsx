@@ -1,9 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClaim } from '@/api/claims';
-import { Button, EmptyState, QueryView, Screen, toast } from '@/components/ui';
+import { Button, Screen, toast } from '@/components/ui';
 import { FormError } from '@/components/ui/forms';
+import { NoData } from '@/components/ui/States';
 import { DocumentPicker } from './documents/DocumentPicker';
 import { useDocuments } from './documents/useDocuments';
 import { RequestNotice } from './RequestNotice';
@@ -14,10 +16,7 @@ function OpenRequest({ claim }) {
 	const documents = useDocuments(claim);
 	const send = useMutation({
 		mutationFn: useSendClaim(claim.id, documents),
-		onSuccess() {
-			toast.success(t('detail.sent'));
-			router.dismissTo(`/claims/${claim.id}`);
-		},
+		onSuccess: () => toast.success(t('detail.sent')),
 	});
 	return (
 		<Screen
@@ -45,13 +44,19 @@ export function RequestedDocumentsScreen() {
 	const { t } = useTranslation('claims');
 	const { id } = useLocalSearchParams();
 	const query = useClaim(id);
-	if (query.data?.documentRequest) return <OpenRequest claim={query.data} />;
-	const action = { label: t('receipt.track'), onPress: () => router.dismissTo(`/claims/${id}`) };
+	const request = query.data?.documentRequest;
+
+	// The request closes when the documents are sent, from here or elsewhere, or when staff move on.
+	useFocusEffect(
+		useCallback(() => {
+			if (request === null) router.dismissTo(`/claims/${id}`);
+		}, [request, id]),
+	);
+
+	if (request) return <OpenRequest claim={query.data} />;
 	return (
 		<Screen title={t('detail.upload')}>
-			<QueryView query={query}>
-				{() => <EmptyState title={t('errors.documents_closed')} action={action} />}
-			</QueryView>
+			<NoData query={query} />
 		</Screen>
 	);
 }

@@ -146,6 +146,20 @@ test('a missing document and files that cannot be used are named, and the good o
 	await onServer(id, kinds());
 });
 
+test('a failed upload is sent again from its row, and a deleted draft leaves nothing', async () => {
+	const id = await openDraft({ step: 4 });
+	jest.spyOn(api, 'post').mockRejectedValueOnce(new ApiError('unknown', { status: 400 }));
+	await choosePhotos('receipt.jpg');
+	await tap('Upload Receipt 1 again');
+	await sees(/^Uploaded/);
+	await onServer(id, kinds('receipt'));
+
+	await tap('Delete draft');
+	await tap('Delete');
+	await sees('Draft deleted');
+	expect([await drafts(), unsentWork(id), phone.documents.size]).toEqual([[], undefined, 0]);
+});
+
 test('field case 10: photos attached offline survive a kill and an emptied cache; a lost one blocks submission', async () => {
 	const id = await openDraft({ step: 4 });
 	await setOnline(false);

@@ -1,8 +1,10 @@
 import { CONTENT_FIELDS } from '@insurance-claims/domain/claims/draft';
-import { changedElsewhere } from '@insurance-claims/domain/claims/sync';
+import { changedElsewhere, hasEdits } from '@insurance-claims/domain/claims/sync';
 import { cachedClaim, forgetDraft, rememberClaim, rememberDocuments } from '@/api/claims';
 import { api } from '@/api/client';
 import { isUnanswered, isUnreachable } from '@/api/errors';
+import { mediaKey } from '@/api/files';
+import { queryClient } from '@/api/queryClient';
 import { photoForm } from '@/device/photos';
 import { createObservable } from '@/lib/observable';
 import { readKeptPhoto } from '@/lib/storage/keptPhotos';
@@ -21,11 +23,11 @@ const willPass = (error) => isUnanswered(error) || error.status === 429;
 
 const hasContent = (edits) => CONTENT_FIELDS.some((field) => field in edits);
 
-export const hasEditsToSend = (work) => !work.problem && Object.keys(work.edits).length > 0;
+export const hasEditsToSend = (work) => !work.problem && hasEdits(work);
 
-/** A photo needs its draft to exist on the server. */
+/** Photos wait for a new draft's first save. */
 export const photosToSend = (work) =>
-	work.saved && work.problem?.code !== 'draft_gone'
+	(work.saved || !hasEdits(work)) && work.problem?.code !== 'draft_gone'
 		? work.photos.filter(({ failure }) => !failure || willPass(failure))
 		: [];
 
@@ -83,10 +85,12 @@ async function sendPhoto(id, { id: photoId, kind }) {
 		const { data } = await api.post(`/claims/${id}/documents`, photoForm(photo, { id: photoId, kind }), {
 			onUploadProgress: ({ progress = 0 }) => setProgress(progress),
 		});
+		// Spares a slow connection the download of what it has just sent.
+		queryClient.setQueryData(mediaKey(data.mediaId), photo.uri);
 		rememberDocuments(id, { added: data });
 		return await unqueuePhoto(id, photoId);
 	} catch (error) {
-		if (GONE_CODES.includes(error.code) && unsentWork(id)?.saved.state === 'draft') {
+		if (GONE_CODES.includes(error.code) && unsentWork(id)?.saved?.state === 'draft') {
 			return askCustomer(id, 'draft_gone');
 		}
 		if (error.code === 'session_ended') throw error;

@@ -24,7 +24,7 @@ export default {
 	},
 	start: {
 		new: 'New claim',
-		newHint: 'Five short steps. You can stop and come back.',
+		newHint: 'Five short steps, saved as you go',
 		reclaim: 'Same as last paid claim',
 		reclaimHint: 'Add only the new date and documents',
 		noContractsTitle: 'No contract to claim on',

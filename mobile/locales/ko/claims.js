@@ -24,7 +24,7 @@ export default {
 	},
 	start: {
 		new: '새로 청구하기',
-		newHint: '5단계로 끝나며, 중간에 멈춰도 이어서 쓸 수 있습니다.',
+		newHint: '5단계로 끝나며 자동으로 저장됩니다',
 		reclaim: '지난번과 같은 내용으로 청구',
 		reclaimHint: '날짜와 서류만 새로 넣으시면 됩니다',
 		noContractsTitle: '청구할 수 있는 계약이 없습니다',

@@ -1,11 +1,13 @@
 import { takesDocuments } from '@insurance-claims/domain/claims/states';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import FileImage from 'lucide-react-native/icons/file-image';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { useRemoveDocument } from '@/api/claims';
-import { confirm, IconButton, ProgressBar, Text, toast, Touchable } from '@/components/ui';
+import { confirm, Icon, IconButton, ProgressBar, Text, toast, Touchable } from '@/components/ui';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
@@ -41,9 +43,8 @@ export function DocumentRow({ claim, document, onView }) {
 	const status = useStatus(document, progress);
 	const name = document.label;
 	const isUploaded = Boolean(document.mediaId);
-	const canRemove = isUploaded
-		? takesDocuments(claim.state) && document.round === claim.documentRound
-		: progress === undefined;
+	const isWithStaff = isUploaded && !(takesDocuments(claim.state) && document.round === claim.documentRound);
+	const canRemove = isUploaded ? !isWithStaff : progress === undefined;
 
 	function retry() {
 		dispatch(photoFailureChanged({ id: claim.id, photoId: document.id, failure: null }));
@@ -65,7 +66,12 @@ export function DocumentRow({ claim, document, onView }) {
 				className="flex-1 flex-row items-center gap-3 py-1.5"
 				onPress={onView}
 			>
-				<DocumentImage document={document} className="h-14 w-14" />
+				{/* Opening a claim should not download every photo that was sent with it. */}
+				{isWithStaff ? (
+					<Icon as={FileImage} tone="link" />
+				) : (
+					<DocumentImage document={document} className="h-14 w-14" />
+				)}
 				<View className="flex-1 gap-0.5">
 					<Text>{name}</Text>
 					<Text variant="label" tone={status.tone}>
@@ -73,6 +79,7 @@ export function DocumentRow({ claim, document, onView }) {
 					</Text>
 					{progress !== undefined && !isUploaded && <ProgressBar value={progress} />}
 				</View>
+				{isWithStaff && <Icon as={ChevronRight} size={18} />}
 			</Touchable>
 			{status.canRetry && (
 				<IconButton icon={RotateCw} tone="link" label={t('documents.retry', { name })} onPress={retry} />
