@@ -53,7 +53,7 @@ test('acceptance check 4: a claim resumes at step 3, is filed with a photo, and 
 	await expect(app.screen.getByText(/^Uploaded/)).toBeVisible();
 	await app.check();
 	await app.tap('Next');
-	await page.getByRole('radio', { name: /5678/ }).click();
+	await expect(page.getByRole('radio', { name: /5678/ })).toBeChecked();
 	await app.check();
 	await app.tap('Submit claim');
 

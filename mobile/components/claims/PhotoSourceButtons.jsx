@@ -1,10 +1,10 @@
-import { openSettings } from 'expo-linking';
 import Camera from 'lucide-react-native/icons/camera';
 import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Banner, Button, Text } from '@/components/ui';
+import { openDeviceSettings } from '@/device/settings';
 import { usePhotoSources } from '@/hooks/usePhotoSources';
 
 const ICONS = { camera: Camera, album: Images };
@@ -26,7 +26,7 @@ export function PhotoSourceButtons({ onPick }) {
 
 	if (!sources) return null;
 	if (sources.length === 0) {
-		const action = { label: t('photos.openSettings'), onPress: () => openSettings() };
+		const action = openDeviceSettings && { label: t('photos.openSettings'), onPress: openDeviceSettings };
 		return <Banner tone="warning" message={t('photos.bothOff')} action={action} />;
 	}
 	return (

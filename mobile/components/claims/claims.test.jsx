@@ -269,7 +269,7 @@ test('a second draft for the same contract and date offers the first', async () 
 
 test('lost replies to a save, an upload and the submission still make one claim with one photo', async () => {
 	const incidentDate = shiftDays(today, -20);
-	const id = await openDraft({ step: 4, incidentDate });
+	const id = await openDraft({ step: 4, incidentDate, bankAccountId: null });
 	loseNextReply(/documents$/);
 	await choosePhotos('receipt.jpg');
 	await onServer(id, kinds('receipt'));

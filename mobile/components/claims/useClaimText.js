@@ -1,7 +1,7 @@
-import { bankName } from '@insurance-claims/domain/contracts/banks';
 import { useTranslation } from 'react-i18next';
 import { useBankAccounts } from '@/api/bankAccounts';
 import { useContracts } from '@/api/contracts';
+import { accountLabel } from '@/components/contracts/accountLabel';
 import { useFormat } from '@/hooks/useFormat';
 
 const byId = (items, id) => items.find((item) => item.id === id);
@@ -16,8 +16,7 @@ export function useClaimText() {
 	const contracts = useContracts().items;
 	const accounts = useBankAccounts().items;
 	const insured = contracts.flatMap((contract) => contract.insured);
-	const accountText = (account) =>
-		account && `${bankName(account.bank, format.language)} ${account.numberMasked}`;
+	const accountText = (account) => account && accountLabel(account, format.language);
 
 	const wording = {
 		contractId: (id, claim) => byId(contracts, id)?.productName ?? claim.productName,

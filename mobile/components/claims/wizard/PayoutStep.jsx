@@ -28,7 +28,7 @@ export function PayoutStep({ form, draft, documents, onStep }) {
 					/>
 				))}
 			</Widget>
-			<BankAccountField form={form} name="bankAccountId" label={t('fields.bankAccountId')} />
+			<BankAccountField suggest form={form} name="bankAccountId" label={t('fields.bankAccountId')} />
 			<MoneyField
 				optional
 				form={form}

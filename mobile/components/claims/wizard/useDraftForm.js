@@ -1,5 +1,5 @@
 import { draftFields, stepSchema } from '@insurance-claims/domain/claims/schemas';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 import { useZodForm } from '@/components/ui/forms';
 import { useFormat } from '@/hooks/useFormat';
 
@@ -17,7 +17,8 @@ export function useDraftForm(draft, names, { contract, save }) {
 		const read = draftFields[name]?.safeParse(typed[name]);
 		if (read?.success && read.data !== (draft[name] ?? null)) save({ [name]: read.data });
 	});
-	useEffect(
+	// Before the fields' own effects, one of which suggests the only bank account.
+	useLayoutEffect(
 		() => form.subscribe({ formState: { values: true }, callback: (state) => onChange(state) }),
 		[form],
 	);
