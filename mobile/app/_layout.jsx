@@ -1,4 +1,5 @@
 import '../global.css';
+import '@/lib/i18n';
 import { SplashScreen } from 'expo-router';
 import { useEffect } from 'react';
 import { SessionOverlays } from '@/components/account/SessionOverlays';

@@ -1,12 +1,42 @@
 // A tone is a meaning. Class names are written out so that Tailwind finds them.
 export const TONES = {
-	default: { colour: 'foreground', text: 'text-foreground', fill: 'bg-foreground', soft: 'bg-border' },
-	muted: { colour: 'muted', text: 'text-muted', fill: 'bg-muted', soft: 'bg-border' },
-	link: { colour: 'link', text: 'text-link', fill: 'bg-link', soft: 'bg-link-soft' },
-	danger: { colour: 'danger', text: 'text-danger', fill: 'bg-danger', soft: 'bg-danger-soft' },
-	warning: { colour: 'warning', text: 'text-warning', fill: 'bg-warning', soft: 'bg-warning-soft' },
-	success: { colour: 'success', text: 'text-success', fill: 'bg-success', soft: 'bg-success-soft' },
-	onPrimary: { colour: 'onPrimary', text: 'text-on-primary', fill: 'bg-on-primary', soft: 'bg-primary' },
+	default: {
+		colour: 'foreground',
+		fillColour: 'foreground',
+		text: 'text-foreground',
+		fill: 'bg-foreground',
+		soft: 'bg-border',
+	},
+	muted: { colour: 'muted', fillColour: 'muted', text: 'text-muted', fill: 'bg-muted', soft: 'bg-border' },
+	link: { colour: 'link', fillColour: 'link', text: 'text-link', fill: 'bg-link', soft: 'bg-link-soft' },
+	danger: {
+		colour: 'danger',
+		fillColour: 'dangerFill',
+		text: 'text-danger',
+		fill: 'bg-danger-fill',
+		soft: 'bg-danger-soft',
+	},
+	warning: {
+		colour: 'warning',
+		fillColour: 'warningFill',
+		text: 'text-warning',
+		fill: 'bg-warning-fill',
+		soft: 'bg-warning-soft',
+	},
+	success: {
+		colour: 'success',
+		fillColour: 'successFill',
+		text: 'text-success',
+		fill: 'bg-success-fill',
+		soft: 'bg-success-soft',
+	},
+	onPrimary: {
+		colour: 'onPrimary',
+		fillColour: 'onPrimary',
+		text: 'text-on-primary',
+		fill: 'bg-on-primary',
+		soft: 'bg-primary',
+	},
 };
 
 export const CONTRACT_STATUS_TONES = {

@@ -10,7 +10,7 @@ export function Icon({ as: Glyph, tone = 'muted', size = 22, strokeWidth = 1.6 }
 	return (
 		<View aria-hidden>
 			<Glyph
-				color={colours[TONES[tone].colour]}
+				color={colours[TONES[tone].fillColour]}
 				size={Math.round(size * Math.min(textScale, MAX_SCALE))}
 				strokeWidth={strokeWidth}
 			/>
