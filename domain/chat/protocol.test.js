@@ -7,6 +7,7 @@ import { isSendKey, mergeMessages, stillUnsent } from './messages.js';
 import { followThread, sendInOrder } from './protocol.js';
 
 function startClient(socket, options) {
+	socket.connect();
 	const queue = [];
 	const seen = [];
 	const refused = [];

@@ -1,1 +1,1 @@
-export {};
+export { ChatScreen } from './ChatScreen';

@@ -1,1 +1,3 @@
-export {};
+export { BookingScreen } from './BookingScreen';
+export { ConsultationScreen } from './ConsultationScreen';
+export { ConsultationsScreen } from './ConsultationsScreen';

@@ -1,1 +1,42 @@
-export default {};
+export default {
+	title: 'Chat',
+	unread: 'Chat, {{count}} unread',
+	message: 'Message',
+	send: 'Send',
+	photo: 'Photo',
+	openPhoto: 'Enlarge the photo',
+	earlier: 'Show earlier messages',
+	newMessages: 'New messages',
+	connecting: 'Connecting…',
+	reconnecting: 'Reconnecting… What you write will be sent.',
+	typing: 'The consultant is typing…',
+	consultationOn: 'It is time for your consultation',
+	hours: 'Hours: {{days}} {{opensAt}}–{{closesAt}} Korean time, except public holidays.',
+	marks: { waiting: 'Waiting to send', sent: 'Sent', read: 'Read', refused: 'Not sent' },
+	notSent: 'Not sent. {{reason}}',
+	empty: { title: 'How can we help?', message: 'Ask about your cover, a contract or a claim.' },
+	offline: {
+		title: 'You can still write',
+		message: 'We will send it, and load the conversation, once you are back online.',
+	},
+	closed: {
+		title: 'Chat is closed right now',
+		received: 'We have your message',
+		replyFrom: 'We reply from: {{when}}.',
+		leave: 'Leave a message',
+		placeholder: 'Your message',
+	},
+	attach: {
+		title: 'Attach',
+		photoHint: 'Sent as soon as you choose it. Please do not send identity cards or medical records here.',
+		thisFile: 'This file',
+		noRoom: 'The photo could not be saved on this device. Free some space and try again.',
+		share: 'Share',
+		noReports: 'Run a diagnosis under Coverage, and you can share its report here.',
+	},
+	notifications: { reply: 'You have a new reply in Chat.' },
+	errors: {
+		message_too_long: 'This message is too long. The limit is {{max, number}} characters.',
+		attachment_missing: 'The photo is no longer there. Please attach it again.',
+	},
+};

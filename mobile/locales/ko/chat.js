@@ -1,1 +1,42 @@
-export default {};
+export default {
+	title: '채팅 상담',
+	unread: '채팅 상담, 읽지 않은 메시지 {{count}}건',
+	message: '메시지',
+	send: '보내기',
+	photo: '사진',
+	openPhoto: '사진 크게 보기',
+	earlier: '이전 대화 보기',
+	newMessages: '새 메시지',
+	connecting: '연결하는 중…',
+	reconnecting: '다시 연결하는 중… 연결되면 자동으로 보내 드립니다.',
+	typing: '상담사가 입력하고 있습니다…',
+	consultationOn: '예약하신 상담 시간입니다',
+	hours: '상담 시간: {{days}} {{opensAt}}–{{closesAt}} (공휴일 제외)',
+	marks: { waiting: '전송 대기', sent: '보냄', read: '읽음', refused: '전송 실패' },
+	notSent: '보내지 못했습니다. {{reason}}',
+	empty: { title: '무엇을 도와드릴까요?', message: '보장, 계약, 보험금 청구에 대해 물어보세요.' },
+	offline: {
+		title: '메시지는 미리 쓰실 수 있습니다',
+		message: '인터넷에 연결되면 메시지를 보내고 대화를 불러옵니다.',
+	},
+	closed: {
+		title: '지금은 상담 시간이 아닙니다',
+		received: '메시지가 접수되었습니다',
+		replyFrom: '{{when}}부터 차례로 답변드립니다.',
+		leave: '메시지 남기기',
+		placeholder: '남기실 말씀',
+	},
+	attach: {
+		title: '첨부',
+		photoHint: '고르시면 바로 전송됩니다. 신분증이나 진료 기록은 채팅으로 보내지 마세요.',
+		thisFile: '선택한 파일',
+		noRoom: '사진을 기기에 저장하지 못했습니다. 저장 공간을 확보한 뒤 다시 시도해 주세요.',
+		share: '공유',
+		noReports: '보장 분석에서 진단을 받으시면 보고서를 공유하실 수 있습니다.',
+	},
+	notifications: { reply: '채팅 상담에 새 답변이 도착했습니다.' },
+	errors: {
+		message_too_long: '메시지가 너무 깁니다. {{max, number}}자까지 보내실 수 있습니다.',
+		attachment_missing: '사진을 찾을 수 없습니다. 다시 첨부해 주세요.',
+	},
+};

@@ -1,0 +1,81 @@
+import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDiagnoses } from '@/api/diagnoses';
+import { PhotoSourceButtons } from '@/components/claims/PhotoSourceButtons';
+import { Banner, Button, Card, QueryView, Row, Spinner, Text } from '@/components/ui';
+import { Field, Sheet } from '@/components/ui/forms';
+import { pickPhotos } from '@/device/photos';
+import { useFormat } from '@/hooks/useFormat';
+import { keepPhoto } from '@/lib/storage/keptPhotos';
+import { queueMessage } from './outbox';
+
+const PHOTOS_AT_ONCE = 5;
+const REPORTS_OFFERED = 5;
+
+function Reports({ onShared }) {
+	const { t } = useTranslation('chat');
+	const format = useFormat();
+
+	function share(diagnosisId) {
+		queueMessage({ kind: 'report', diagnosisId });
+		onShared();
+	}
+
+	function list(reports) {
+		if (reports.length === 0) return <Text tone="muted">{t('attach.noReports')}</Text>;
+		return (
+			<Card className="py-2">
+				{reports.slice(0, REPORTS_OFFERED).map(({ id, personName, createdAt }) => (
+					<Row
+						key={id}
+						icon={FileChartColumn}
+						title={t('consultation:share.reportOf', { name: personName })}
+						subtitle={format.dateTime(createdAt)}
+						action={
+							<Button size="small" variant="secondary" label={t('attach.share')} onPress={() => share(id)} />
+						}
+					/>
+				))}
+			</Card>
+		);
+	}
+
+	return (
+		<Field label={t('consultation:share.title')} hint={t('consultation:share.contents')}>
+			<QueryView query={useDiagnoses()} skeleton={<Spinner />}>
+				{list}
+			</QueryView>
+		</Field>
+	);
+}
+
+export function AttachSheet({ onClose }) {
+	const { t } = useTranslation('chat');
+	const [problems, setProblems] = useState([]);
+
+	async function sendPhotos(source) {
+		const { photos, refused } = await pickPhotos(source, { limit: PHOTOS_AT_ONCE });
+		const texts = refused.map(({ code, name }) =>
+			t(`claims:photos.refused.${code}`, { name: name ?? t('attach.thisFile') }),
+		);
+		for (const photo of photos) {
+			await keepPhoto(photo).then(
+				(photoId) => queueMessage({ kind: 'image', photoId }),
+				() => texts.push(t('attach.noRoom')),
+			);
+		}
+		setProblems(texts);
+		if (photos.length > 0 && texts.length === 0) onClose();
+	}
+
+	return (
+		<Sheet title={t('attach.title')} onClose={onClose}>
+			{problems.length > 0 && <Banner tone="danger" message={problems.join('\n')} />}
+			<Field label={t('photo')} hint={t('attach.photoHint')}>
+				<PhotoSourceButtons onPick={sendPhotos} />
+			</Field>
+			<Reports onShared={onClose} />
+		</Sheet>
+	);
+}

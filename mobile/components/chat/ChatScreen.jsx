@@ -1,0 +1,91 @@
+import Headset from 'lucide-react-native/icons/headset';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { useSocket } from '@/api/socket';
+import { EmptyState, IconButton, Screen, Skeleton, Text } from '@/components/ui';
+import { useOnline } from '@/hooks/useOnline';
+import { selectUnsentMessages } from '@/store/unsentMessagesSlice';
+import { ClosedNotice, ConsultationNotice, useHoursText } from './ChatNotices';
+import { Composer } from './Composer';
+import { MessageList } from './MessageList';
+import { conversationRows } from './rows';
+import { useConversation } from './useConversation';
+import { useMarkRead } from './useMarkRead';
+
+/** The line above the composer. It keeps its place when empty, so that a screen reader hears it change. */
+function Status({ hasJoined, isStaffTyping }) {
+	const { t } = useTranslation('chat');
+	const { connected } = useSocket();
+	const online = useOnline();
+	const whileDown = hasJoined || !online ? 'reconnecting' : 'connecting';
+	const key = connected ? isStaffTyping && 'typing' : whileDown;
+	return (
+		<View role="status" aria-live="polite" className="px-4 pb-1">
+			<Text variant="caption" maxScale={1.5} tone={key === 'reconnecting' ? 'warning' : 'muted'}>
+				{key ? t(key) : ' '}
+			</Text>
+		</View>
+	);
+}
+
+function NoMessages({ isKnown, hours, children }) {
+	const { t } = useTranslation('chat');
+	const online = useOnline();
+	const hoursText = useHoursText();
+	const words = isKnown
+		? {
+				title: t('empty.title'),
+				message: [t('empty.message'), hours?.open && hoursText(hours)].filter(Boolean).join('\n'),
+			}
+		: { title: t('offline.title'), message: t('offline.message') };
+	return (
+		<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+			<View className="gap-3 px-4 pb-2">
+				{children}
+				{isKnown || !online ? <EmptyState icon={MessagesSquare} {...words} /> : <Skeleton cards={1} />}
+			</View>
+		</ScrollView>
+	);
+}
+
+export function ChatScreen() {
+	const { t } = useTranslation('chat');
+	const conversation = useConversation();
+	const { messages, hours, hasJoined } = conversation;
+	const rows = conversationRows({ ...conversation, unsent: useSelector(selectUnsentMessages) });
+	const input = useRef(null);
+	const isClosed = hours?.open === false;
+	const last = messages?.at(-1);
+	useMarkRead(hasJoined && messages.findLast((message) => message.sender === 'staff')?.seq);
+
+	const notice = isClosed ? (
+		<ClosedNotice
+			hours={hours}
+			hasLeftMessage={last?.sender === 'customer' && last.afterHours}
+			onLeaveMessage={() => input.current.focus()}
+		/>
+	) : (
+		<ConsultationNotice />
+	);
+
+	return (
+		<Screen
+			scroll={false}
+			title={t('title')}
+			actions={<IconButton icon={Headset} label={t('consultation:title')} href="/consultations" />}
+			footer={<Composer inputRef={input} placeholder={t(isClosed ? 'closed.placeholder' : 'message')} />}
+		>
+			{rows.length > 0 ? (
+				<MessageList rows={rows} earlier={conversation.earlier} footer={notice} />
+			) : (
+				<NoMessages isKnown={Boolean(messages)} hours={hours}>
+					{notice}
+				</NoMessages>
+			)}
+			<Status hasJoined={hasJoined} isStaffTyping={conversation.isStaffTyping} />
+		</Screen>
+	);
+}

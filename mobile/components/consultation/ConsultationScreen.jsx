@@ -1,0 +1,93 @@
+import { isOpenRequest } from '@insurance-claims/domain/consultation/requests';
+import { useLocalSearchParams } from 'expo-router';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { View } from 'react-native';
+import { useConsultation } from '@/api/consultations';
+import { refreshAreas } from '@/api/queryClient';
+import { ChatButton } from '@/components/chat/ChatButton';
+import { Badge, Banner, Button, QueryView, Row, Screen, Text, Widget } from '@/components/ui';
+import { Advice } from './Advice';
+import { Passage } from './Passage';
+import { Rating } from './Rating';
+import { RequestActions } from './RequestActions';
+import { RequestReport } from './RequestReport';
+import { RequestTimeline } from './RequestTimeline';
+import { useTiming } from './useTiming';
+import { STATUS_TONES, useConsultationWords } from './wording';
+
+/** What happens next, in one sentence. */
+function NextUp({ request: { status, channel }, timing }) {
+	const { t } = useConsultationWords();
+	if (timing === 'passed') return <Banner tone="warning" message={t(`next.passed.${status}`)} />;
+	if (status === 'requested') return <Banner message={t('next.requested')} />;
+	return <Banner tone={timing === 'live' ? 'success' : 'link'} message={t(`next.${timing}.${channel}`)} />;
+}
+
+function Request({ request, timing }) {
+	const { t, slotText, topicText } = useConsultationWords();
+	const { status, expert, topics, question } = request;
+	return (
+		<>
+			<View className="gap-1.5">
+				<Text variant="hero" maxScale={1.4}>
+					{slotText(request.preferredAt)}
+				</Text>
+				<View className="flex-row flex-wrap items-center gap-2">
+					<Badge tone={STATUS_TONES[status]} label={t(`status.${status}`)} />
+					<Text tone="muted">{t(`kind.${request.channel}`)}</Text>
+				</View>
+			</View>
+			{timing && <NextUp request={request} timing={timing} />}
+			{status === 'cancelled' && request.history.at(-1).detail.reason && (
+				<Banner tone="warning" title={t('next.calledOff')} message={request.history.at(-1).detail.reason} />
+			)}
+			{status === 'done' && <Advice request={request} />}
+			{status === 'done' && <Rating request={request} />}
+			{expert && status !== 'cancelled' && (
+				<Widget title={t('expert')}>
+					<Row icon={UserRound} title={expert.name} subtitle={t(`fields.${expert.field}`)} />
+				</Widget>
+			)}
+			{isOpenRequest(request) && <RequestActions request={request} />}
+			<RequestReport request={request} />
+			{(topics.length > 0 || question) && (
+				<Widget title={t('asked')}>
+					<Passage label={t('topicsLabel')} text={topics.map(topicText).join('\n')} />
+					<Passage label={t('questionLabel')} text={question} />
+				</Widget>
+			)}
+			<RequestTimeline request={request} />
+		</>
+	);
+}
+
+export function ConsultationScreen() {
+	const { t } = useConsultationWords();
+	const query = useConsultation(useLocalSearchParams().id);
+	const request = query.data;
+	const timing = useTiming(request);
+
+	function mainAction() {
+		if (timing === 'live' && request.channel === 'chat')
+			return <Button icon={MessageCircle} label={t('joinChat')} href="/chat" />;
+		if (request?.status !== 'cancelled') return null;
+		return (
+			<Button
+				label={t('bookAgain')}
+				href={{ pathname: '/consultations/new', params: { diagnosisId: request.diagnosisId ?? undefined } }}
+			/>
+		);
+	}
+
+	return (
+		<Screen
+			title={t('titleOne')}
+			actions={<ChatButton />}
+			footer={mainAction()}
+			onRefresh={() => refreshAreas(['consultation'])}
+		>
+			<QueryView query={query}>{(data) => <Request request={data} timing={timing} />}</QueryView>
+		</Screen>
+	);
+}
