@@ -56,3 +56,5 @@ export const CLAIM_STATE_TONES = {
 	paid: 'success',
 	rejected: 'danger',
 };
+
+export const STANDING_TONES = { enough: 'success', short: 'warning', none: 'danger' };
