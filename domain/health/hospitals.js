@@ -12,6 +12,8 @@ export const HOSPITAL_KINDS = [
 	'other',
 ];
 
+export const isBookable = (kind) => kind !== 'pharmacy';
+
 export const KOREA = { latitude: { min: 33, max: 39 }, longitude: { min: 124, max: 132 } };
 
 const CELLS_PER_DEGREE = 10;

@@ -1,9 +1,12 @@
 import { shiftDays, shiftMonths } from '../dates.js';
-import { MEASURE_NAMES, roundMeasure } from './readings.js';
+import { MEASURE_NAMES, READING_YEARS, roundMeasure } from './readings.js';
 
 export const TREND_RANGES = ['week', 'month', 'year'];
 
-const DAYS_IN = { week: 7, month: 30 };
+const DAYS_IN = { week: 7, month: 30, year: 365 };
+
+/** How many periods back a chart may go. */
+export const maxBack = (range) => Math.ceil((READING_YEARS * 365) / DAYS_IN[range]);
 
 /**
  * The spans that a chart draws, oldest first: 7 or 30 days, or 12 calendar months.

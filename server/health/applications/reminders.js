@@ -1,0 +1,30 @@
+import { nextReminder } from '../../../domain/health/applications.js';
+import { notify } from '../../notifications/notify.js';
+import { notificationOf } from './records.js';
+
+const BATCH = 200;
+
+async function remindBatch(ctx, tx) {
+	const now = ctx.now();
+	const due = await tx
+		.selectFrom('healthApplications')
+		.select(['id', 'userId', 'serviceId', 'appointmentAt'])
+		.where('remindAt', '<=', now)
+		.limit(BATCH)
+		.forNoKeyUpdate()
+		.skipLocked()
+		.execute();
+	for (const row of due) {
+		const remindAt = nextReminder(row.appointmentAt, now);
+		await tx.updateTable('healthApplications').set({ remindAt }).where('id', '=', row.id).execute();
+		// After an outage, a reminder of what is already over would only confuse.
+		if (row.appointmentAt > now) {
+			await notify(ctx, tx, row.userId, notificationOf('reminder', row, { startsAt: row.appointmentAt }));
+		}
+	}
+	return due.length;
+}
+
+export async function sendReminders(ctx) {
+	while ((await ctx.transact((tx) => remindBatch(ctx, tx))) === BATCH);
+}
