@@ -1,0 +1,55 @@
+import { useQuery } from '@tanstack/react-query';
+import { getJson } from './client';
+import { useAction } from './useAction';
+import { usePagedQuery } from './usePagedQuery';
+
+export const healthKey = ['health'];
+const refreshes = ['health'];
+
+/** A list that is short by nature, kept for offline use. `data` is its items. */
+export const useHealthList = (name, url, params) =>
+	useQuery({
+		queryKey: [...healthKey, name],
+		queryFn: ({ signal }) => getJson(url, { params, signal }),
+		select: ({ items }) => items,
+		meta: { persist: true },
+	});
+
+export const useHealthServices = () => useHealthList('services', '/health-services');
+
+export const useScreenings = () => useHealthList('screenings', '/health-screenings');
+
+export const useOpenApplications = () => useHealthList('open', '/health-applications', { open: true, limit: 200 });
+
+export const useApplications = () =>
+	usePagedQuery({ queryKey: [...healthKey, 'applications'], url: '/health-applications', meta: { persist: true } });
+
+export const applicationUrl = (id) => `/health-applications/${id}`;
+
+export const useApplication = (id) =>
+	useQuery({
+		queryKey: [...healthKey, 'application', id],
+		queryFn: ({ signal }) => getJson(applicationUrl(id), { signal }),
+		meta: { persist: true },
+	});
+
+export const useApply = () =>
+	useAction({ request: (data) => ({ url: '/health-applications', data }), refreshes: ['health', 'consents'] });
+
+export const useChangeApplication = (id) =>
+	useAction({ request: (data) => ({ method: 'put', url: applicationUrl(id), data }), refreshes });
+
+export const useCancelApplication = (id) =>
+	useAction({ request: () => ({ url: `${applicationUrl(id)}/cancel` }), refreshes });
+
+export const useAnswerQuestion = (id) =>
+	useAction({ request: (data) => ({ url: `${applicationUrl(id)}/answer`, data }), refreshes });
+
+export const useMarkScreening = () =>
+	useAction({
+		request: ({ personId, screeningId, done }) => ({
+			method: done ? 'put' : 'delete',
+			url: `/health-screenings/${personId}/${screeningId}`,
+		}),
+		refreshes,
+	});

@@ -1,0 +1,3 @@
+import { lazyScreen } from '@/components/shell/lazy';
+
+export default lazyScreen('health', 'NearbyScreen');

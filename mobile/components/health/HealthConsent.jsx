@@ -1,0 +1,96 @@
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useConsent, useGiveConsent, useWithdrawConsent } from '@/api/consents';
+import { healthKey } from '@/api/health';
+import { queryClient } from '@/api/queryClient';
+import { Button, Card, confirm, Row, Text, toast } from '@/components/ui';
+import { FormError, Sheet } from '@/components/ui/forms';
+import { clearApplicationDrafts } from './form/drafts';
+import { useHealthText } from './useHealthText';
+
+const PURPOSE = 'healthData';
+
+export const useHealthConsent = () => useConsent(PURPOSE).data;
+
+/** What the customer agrees to. A change of meaning needs a new version in domain/consents.js. */
+export function ConsentTerms() {
+	const { t } = useHealthText();
+	return (
+		<Card className="gap-2.5">
+			{['what', 'why', 'kept', 'refusing'].map((term) => (
+				<View key={term}>
+					<Text variant="label" className="font-semibold">
+						{t(`consent.${term}.title`)}
+					</Text>
+					<Text variant="label" tone="muted">
+						{t(`consent.${term}.text`)}
+					</Text>
+				</View>
+			))}
+		</Card>
+	);
+}
+
+function ConsentSheet({ action, button, onClose }) {
+	const { t } = useHealthText();
+	const footer = (
+		<>
+			<FormError error={action.error} />
+			<Button needsServer loading={action.isPending} {...button} />
+		</>
+	);
+	return (
+		<Sheet title={t('consent.title')} onClose={onClose} footer={footer}>
+			<ConsentTerms />
+		</Sheet>
+	);
+}
+
+export function GiveConsentSheet({ onGiven, onClose }) {
+	const { t } = useHealthText();
+	const give = useGiveConsent(PURPOSE);
+	const button = { label: t('consent.agree'), onPress: () => give.mutate(undefined, { onSuccess: onGiven }) };
+	return <ConsentSheet action={give} button={button} onClose={onClose} />;
+}
+
+/** Shown while the consent stands, as the way to read and withdraw it. */
+export function ConsentCard() {
+	const { t, format } = useHealthText();
+	const consent = useHealthConsent();
+	const withdraw = useWithdrawConsent(PURPOSE);
+	const [open, setOpen] = useState(false);
+	if (!consent) return null;
+
+	function forgetOnDevice() {
+		clearApplicationDrafts();
+		queryClient.removeQueries({ queryKey: healthKey, type: 'inactive' });
+		setOpen(false);
+		toast.success(t('consent.withdrawn'));
+	}
+
+	async function askToWithdraw() {
+		if (await confirm(t('consent.withdrawal', { returnObjects: true }))) {
+			withdraw.mutate(undefined, { onSuccess: forgetOnDevice });
+		}
+	}
+
+	return (
+		<Card className="py-2">
+			<Row
+				icon={ShieldCheck}
+				tone="muted"
+				title={t('consent.title')}
+				subtitle={t('consent.givenOn', { date: format.fullDate(consent.givenAt) })}
+				onPress={() => setOpen(true)}
+			/>
+			{open && (
+				<ConsentSheet
+					action={withdraw}
+					button={{ label: t('consent.withdraw'), variant: 'danger', onPress: askToWithdraw }}
+					onClose={() => setOpen(false)}
+				/>
+			)}
+		</Card>
+	);
+}

@@ -1,0 +1,29 @@
+import { PROGRAMME_ID } from '@insurance-claims/domain/health/applications';
+import { Row, Widget } from '@/components/ui';
+import { useHasDraft } from '../form/drafts';
+import { programmePath, servicePath } from '../paths';
+import { dotted, useHealthText } from '../useHealthText';
+import { serviceIcon } from './icons';
+
+function ServiceRow({ service, programme }) {
+	const { t, local } = useHealthText();
+	const hasDraft = useHasDraft(service.id);
+	const row = { icon: serviceIcon(service.icon), title: local(service.content.title) };
+	if (programme && service.id === PROGRAMME_ID) {
+		const streak = programme.streak > 1 && t('programme.streak', { count: programme.streak });
+		return <Row {...row} subtitle={dotted(t('programme.joined'), streak)} href={programmePath(programme.id)} />;
+	}
+	return <Row {...row} subtitle={hasDraft ? t('form.draftKept') : local(service.content.tagline)} href={servicePath(service.id)} />;
+}
+
+export function ServicesWidget({ services, programme }) {
+	const { t } = useHealthText();
+	if (services.length === 0) return null;
+	return (
+		<Widget title={t('service.all')}>
+			{services.map((service) => (
+				<ServiceRow key={service.id} service={service} programme={programme} />
+			))}
+		</Widget>
+	);
+}

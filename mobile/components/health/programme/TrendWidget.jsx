@@ -1,0 +1,129 @@
+import { maxBack, TREND_RANGES } from '@insurance-claims/domain/health/trends';
+import { router, useLocalSearchParams } from 'expo-router';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useTrend } from '@/api/healthProgrammes';
+import { TrendChart } from '@/components/charts/TrendChart';
+import { Card, ChipGroup, IconButton, QueryView, Spinner, Text, Touchable } from '@/components/ui';
+import { cn } from '@/lib/cn';
+import { dotted, useHealthText } from '../useHealthText';
+import { chartOf, describeMetric, METRIC_NAMES } from './metrics';
+
+const oneOf = (values, value) => (values.includes(value) ? value : values[0]);
+const isMonth = ({ from, to }) => from !== to;
+
+function RangeSwitch({ value, onChange }) {
+	const { t } = useHealthText();
+	return (
+		<View role="radiogroup" aria-label={t('chart.range')} className="flex-row rounded-lg bg-background p-0.5">
+			{TREND_RANGES.map((range) => (
+				<Touchable
+					key={range}
+					role="radio"
+					aria-checked={range === value}
+					onPress={() => onChange(range)}
+					className={cn('flex-1 items-center rounded-lg', range === value && 'border border-track bg-card')}
+				>
+					<Text variant="label" tone={range === value ? 'default' : 'muted'} maxScale={1.5} className={cn(range === value && 'font-semibold')}>
+						{t(`chart.${range}`)}
+					</Text>
+				</Touchable>
+			))}
+		</View>
+	);
+}
+
+function axisLabels(points, format) {
+	if (isMonth(points[0])) return points.map(({ from }) => String(Number(from.slice(5, 7))));
+	if (points.length <= 7) return points.map(({ from }) => format.weekday(from));
+	return [points[0], points[points.length / 2], points.at(-1)].map(({ from }) => format.date(from, { year: false }));
+}
+
+/** The period's average, or the value of the point that was tapped, above its chart. */
+function Trend({ trend: { points, averages }, metric, goals }) {
+	const text = useHealthText();
+	const { t, format } = text;
+	const [selected, setSelected] = useState(null);
+	const nameOf = (span) => (isMonth(span) ? format.month(span.from.slice(0, 7)) : format.date(span.from, { weekday: true }));
+	const point = points[selected];
+	const goal = describeMetric(text, metric, goals);
+	const formatTick = (value) => (value >= 1000 ? t('units.thousands', { thousands: value / 1000, value: format.number(value) }) : String(value));
+
+	if (!describeMetric(text, metric, averages)) {
+		return (
+			<View className="min-h-60 items-center justify-center gap-1">
+				<Text variant="heading" className="text-center">
+					{t('chart.empty')}
+				</Text>
+				<Text variant="label" tone="muted" className="text-center">
+					{t('chart.emptyHint')}
+				</Text>
+			</View>
+		);
+	}
+	return (
+		<View className="gap-3">
+			<View aria-live="polite">
+				<Text variant="hero" maxScale={1.3}>
+					{describeMetric(text, metric, point ?? averages) ?? t('chart.noValue')}
+				</Text>
+				<Text variant="label" tone="muted">
+					{dotted(point && nameOf(point), (!point || isMonth(point)) && t('chart.average'), goal && t('goals.of', { value: goal }))}
+				</Text>
+			</View>
+			<TrendChart
+				{...chartOf(text, metric, points, goals, nameOf)}
+				labels={axisLabels(points, format)}
+				formatTick={formatTick}
+				selected={selected}
+				onSelect={(index) => setSelected(index === selected ? null : index)}
+			/>
+		</View>
+	);
+}
+
+export function TrendWidget({ programme }) {
+	const { t, format } = useHealthText();
+	const params = useLocalSearchParams();
+	const [metric, range] = [oneOf(METRIC_NAMES, params.metric), oneOf(TREND_RANGES, params.range)];
+	const [back, setBack] = useState(0);
+	const query = useTrend(programme.id, range, back);
+	const nameOf = (date) => (isMonth(query.data.points[0]) ? format.month(date.slice(0, 7)) : format.date(date));
+
+	function chooseRange(chosen) {
+		setBack(0);
+		router.setParams({ range: chosen });
+	}
+
+	return (
+		<>
+			<ChipGroup
+				label={t('chart.metric')}
+				options={METRIC_NAMES.map((value) => ({ value, label: t(`metrics.${value}`, { context: 'short' }) }))}
+				value={metric}
+				onChange={(chosen) => router.setParams({ metric: chosen })}
+			/>
+			<Card className="gap-1">
+				<RangeSwitch value={range} onChange={chooseRange} />
+				<View className="-mx-3 flex-row items-center">
+					<IconButton icon={ChevronLeft} tone="link" label={t('chart.earlier')} disabled={back >= maxBack(range)} onPress={() => setBack(back + 1)} />
+					<View className="flex-1">
+						{query.isPlaceholderData ? (
+							<Spinner />
+						) : (
+							<Text variant="label" tone="muted" className="text-center">
+								{query.data && `${nameOf(query.data.from)} – ${nameOf(query.data.to)}`}
+							</Text>
+						)}
+					</View>
+					<IconButton icon={ChevronRight} tone="link" label={t('chart.later')} disabled={back === 0} onPress={() => setBack(back - 1)} />
+				</View>
+				<QueryView query={query} skeleton={<Spinner style={{ height: 240 }} />}>
+					{(trend) => <Trend key={`${trend.from}/${trend.to}`} trend={trend} metric={metric} goals={programme.goals} />}
+				</QueryView>
+			</Card>
+		</>
+	);
+}

@@ -1,0 +1,93 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useMarkScreening, useScreenings } from '@/api/health';
+import { Banner, Checkbox, Divider, QueryView, Screen, Text, toast, Widget } from '@/components/ui';
+import { useOnline } from '@/hooks/useOnline';
+import { GiveConsentSheet, useHealthConsent } from '../HealthConsent';
+import { PersonChips } from '../PersonChips';
+import { useHealthText } from '../useHealthText';
+import { ScreeningRow } from './ScreeningRow';
+
+function DoneMark({ person, screening }) {
+	const { t, local } = useHealthText();
+	const online = useOnline();
+	const consent = useHealthConsent();
+	const mark = useMarkScreening();
+	const [asking, setAsking] = useState(false);
+
+	function save(done) {
+		setAsking(false);
+		mark.mutate({ personId: person.id, screeningId: screening.id, done }, { onError: (error) => toast.error(error) });
+	}
+
+	return (
+		<>
+			<Checkbox
+				label={t('screenings.markDone')}
+				aria-label={`${t('screenings.markDone')}: ${local(screening.title)}`}
+				value={screening.status === 'done'}
+				disabled={!online || mark.isPending}
+				onChange={(done) => (consent ? save(done) : setAsking(true))}
+			/>
+			{asking && <GiveConsentSheet onGiven={() => save(true)} onClose={() => setAsking(false)} />}
+		</>
+	);
+}
+
+function PersonScreenings({ person }) {
+	const { t } = useHealthText();
+	const ruleOf = ({ fromAge, everyYears }) => t('screenings.rule', { age: fromAge, count: everyYears });
+	const thisYear = person.screenings.filter(({ status }) => status !== 'later');
+	const later = person.screenings.filter(({ status }) => status === 'later');
+	return (
+		<>
+			<Widget title={t('screenings.thisYear')}>
+				{thisYear.map((screening, index) => (
+					<View key={screening.id}>
+						{index > 0 && <Divider className="my-1.5" />}
+						<ScreeningRow person={person} screening={screening} detail={ruleOf(screening)} />
+						<DoneMark person={person} screening={screening} />
+					</View>
+				))}
+				{thisYear.length === 0 && (
+					<Text tone="muted" className="py-1.5">
+						{t('screenings.noneThisYear')}
+					</Text>
+				)}
+			</Widget>
+			{later.length > 0 && (
+				<Widget title={t('screenings.ahead')}>
+					{later.map((screening) => (
+						<ScreeningRow key={screening.id} person={person} screening={screening} detail={ruleOf(screening)} />
+					))}
+				</Widget>
+			)}
+			<Widget title={t('screenings.riskTitle')}>
+				<Text tone="muted" className="py-1.5">
+					{t('screenings.riskText')}
+				</Text>
+			</Widget>
+			<Banner tone="muted" message={t('screenings.disclaimer')} />
+		</>
+	);
+}
+
+export function ScreeningsScreen() {
+	const { t } = useHealthText();
+	const { personId } = useLocalSearchParams();
+	const query = useScreenings();
+	const person = query.data?.find(({ id }) => id === personId) ?? query.data?.[0];
+	return (
+		<Screen title={t('screenings.title')} onRefresh={query.refetch}>
+			<QueryView query={query}>
+				{(people) => (
+					<>
+						<PersonChips people={people} value={person.id} onChange={(id) => router.setParams({ personId: id })} />
+						<PersonScreenings key={person.id} person={person} />
+					</>
+				)}
+			</QueryView>
+		</Screen>
+	);
+}
