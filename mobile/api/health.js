@@ -19,10 +19,15 @@ export const useHealthServices = () => useHealthList('services', '/health-servic
 
 export const useScreenings = () => useHealthList('screenings', '/health-screenings');
 
-export const useOpenApplications = () => useHealthList('open', '/health-applications', { open: true, limit: 200 });
+export const useOpenApplications = () =>
+	useHealthList('open', '/health-applications', { open: true, limit: 200 });
 
 export const useApplications = () =>
-	usePagedQuery({ queryKey: [...healthKey, 'applications'], url: '/health-applications', meta: { persist: true } });
+	usePagedQuery({
+		queryKey: [...healthKey, 'applications'],
+		url: '/health-applications',
+		meta: { persist: true },
+	});
 
 export const applicationUrl = (id) => `/health-applications/${id}`;
 
@@ -34,7 +39,10 @@ export const useApplication = (id) =>
 	});
 
 export const useApply = () =>
-	useAction({ request: (data) => ({ url: '/health-applications', data }), refreshes: ['health', 'consents'] });
+	useAction({
+		request: (data) => ({ url: '/health-applications', data }),
+		refreshes: ['health', 'consents'],
+	});
 
 export const useChangeApplication = (id) =>
 	useAction({ request: (data) => ({ method: 'put', url: applicationUrl(id), data }), refreshes });

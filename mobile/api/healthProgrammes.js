@@ -28,7 +28,9 @@ export const useReadings = (id) =>
 export const useFindReading = (id) =>
 	useMutation({
 		mutationFn: (date) =>
-			getJson(readingUrl(id, date)).catch((error) => (error.status === 404 ? { date } : Promise.reject(error))),
+			getJson(readingUrl(id, date)).catch((error) =>
+				error.status === 404 ? { date } : Promise.reject(error),
+			),
 	});
 
 export const useSaveReading = (id, date) =>

@@ -29,7 +29,13 @@ function Trace({ values, plot, colour, hollow }) {
 		<G stroke={colour} strokeWidth={2} strokeLinejoin="round">
 			<Polyline fill="none" points={points.map(({ x, y }) => `${x},${y}`).join(' ')} />
 			{points.map(({ index, x, y }) => (
-				<Circle key={index} cx={x} cy={y} r={Math.min(3.5, plot.column / 4)} fill={hollow ? colours.card : colour} />
+				<Circle
+					key={index}
+					cx={x}
+					cy={y}
+					r={Math.min(3.5, plot.column / 4)}
+					fill={hollow ? colours.card : colour}
+				/>
 			))}
 		</G>
 	);
@@ -44,7 +50,17 @@ const AxisLabel = (props) => <Text variant="caption" tone="muted" maxScale={MAX_
  * @param props.formatTick Gives the chart an axis.
  * @param props.label All that a screen reader is told.
  */
-export function TrendChart({ shape, series, minSpan, labels, label, formatTick, selected, onSelect, height = 168 }) {
+export function TrendChart({
+	shape,
+	series,
+	minSpan,
+	labels,
+	label,
+	formatTick,
+	selected,
+	onSelect,
+	height = 168,
+}) {
 	const { colours } = useTheme();
 	const { lineHeight } = useTextStyle('caption', MAX_SCALE);
 	const [width, setWidth] = useState(0);
@@ -67,9 +83,16 @@ export function TrendChart({ shape, series, minSpan, labels, label, formatTick, 
 				>
 					<Svg width="100%" height={height} style={{ pointerEvents: 'none' }}>
 						{selected != null && (
-							<Rect x={selected * plot.column} width={plot.column} height={height} rx={4} fill={colours.border} />
+							<Rect
+								x={selected * plot.column}
+								width={plot.column}
+								height={height}
+								rx={4}
+								fill={colours.border}
+							/>
 						)}
-						{formatTick && axis.ticks.map((tick) => <Line key={tick} {...across(tick)} stroke={colours.border} />)}
+						{formatTick &&
+							axis.ticks.map((tick) => <Line key={tick} {...across(tick)} stroke={colours.border} />)}
 						{series.map(({ values, goal }, index) => (
 							<G key={index}>
 								{shape === 'bars' ? (

@@ -28,4 +28,6 @@ export function plotIn({ width, height, inset }, count, { min, max }) {
 
 /** The points of a series that have a value. */
 export const pointsOf = (values, plot) =>
-	values.flatMap((value, index) => (value == null ? [] : [{ index, value, x: plot.x(index), y: plot.y(value) }]));
+	values.flatMap((value, index) =>
+		value == null ? [] : [{ index, value, x: plot.x(index), y: plot.y(value) }],
+	);

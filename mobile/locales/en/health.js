@@ -41,7 +41,11 @@ export default {
 		join: 'Join the programme',
 		draftKept: 'Your unfinished form is saved',
 		clear: 'Clear the form',
-		clearing: { title: 'Clear the form?', message: 'What you entered will be deleted.', confirmLabel: 'Clear' },
+		clearing: {
+			title: 'Clear the form?',
+			message: 'What you entered will be deleted.',
+			confirmLabel: 'Clear',
+		},
 	},
 	place: {
 		chooseRegion: 'Choose a region',
@@ -56,10 +60,22 @@ export default {
 	},
 	consent: {
 		title: 'Health data consent',
-		what: { title: 'What we keep', text: 'Your answers, appointments, readings, goals and the screenings you mark.' },
-		why: { title: 'Why', text: 'Only to provide these services. A booking is passed to its hospital. Insurance consultants and claims staff never see any of it.' },
-		kept: { title: 'For how long', text: 'Until you withdraw this consent on the Health tab, which erases it.' },
-		refusing: { title: 'If you say no', text: 'You cannot use these services. Your insurance is not affected.' },
+		what: {
+			title: 'What we keep',
+			text: 'Your answers, appointments, readings, goals and the screenings you mark.',
+		},
+		why: {
+			title: 'Why',
+			text: 'Only to provide these services. A booking is passed to its hospital. Insurance consultants and claims staff never see any of it.',
+		},
+		kept: {
+			title: 'For how long',
+			text: 'Until you withdraw this consent on the Health tab, which erases it.',
+		},
+		refusing: {
+			title: 'If you say no',
+			text: 'You cannot use these services. Your insurance is not affected.',
+		},
 		forSelf: 'I agree to this use of my health data',
 		forFamily: 'I agree for {{name}}, with their permission or as their guardian',
 		agree: 'Agree and continue',
@@ -67,7 +83,8 @@ export default {
 		withdraw: 'Withdraw consent',
 		withdrawal: {
 			title: 'Erase all health data?',
-			message: 'Readings, goals and answers are erased for your whole family, and open applications are cancelled. If a hospital visit is booked, please tell the hospital yourself. This cannot be undone.',
+			message:
+				'Readings, goals and answers are erased for your whole family, and open applications are cancelled. If a hospital visit is booked, please tell the hospital yourself. This cannot be undone.',
 			confirmLabel: 'Withdraw and erase',
 		},
 		withdrawn: 'Your health data has been erased.',
@@ -92,7 +109,12 @@ export default {
 		change: 'Change the application',
 		changeWarning: 'A change gives up the confirmed appointment, and we arrange a new one.',
 		cancel: 'Cancel the application',
-		cancelling: { title: 'Cancel this application?', message: 'You can apply again at any time.', confirmLabel: 'Yes, cancel it', cancelLabel: 'Keep it' },
+		cancelling: {
+			title: 'Cancel this application?',
+			message: 'You can apply again at any time.',
+			confirmLabel: 'Yes, cancel it',
+			cancelLabel: 'Keep it',
+		},
 		cancellingBooked: 'The confirmed appointment is cancelled too. You can apply again at any time.',
 		again: 'Apply again',
 	},
@@ -137,12 +159,19 @@ export default {
 		leave: 'Leave and erase everything',
 		leaving: {
 			title: 'Leave the programme?',
-			message: 'Its goals and every reading are erased. This cannot be undone, so export them first if you want a copy.',
+			message:
+				'Its goals and every reading are erased. This cannot be undone, so export them first if you want a copy.',
 			confirmLabel: 'Leave and erase',
 		},
 		left: 'The goals and readings have been erased.',
 	},
-	metrics: { steps: 'Steps', weight: 'Weight', pressure: 'Blood pressure', pressure_short: 'Pressure', sleep: 'Sleep' },
+	metrics: {
+		steps: 'Steps',
+		weight: 'Weight',
+		pressure: 'Blood pressure',
+		pressure_short: 'Pressure',
+		sleep: 'Sleep',
+	},
 	measures: {
 		steps: 'Steps',
 		weightKg: 'Weight (kg)',
@@ -166,9 +195,14 @@ export default {
 		dayOpen: '{{date}}, nothing entered',
 		hint: 'Enter only what you measured.',
 		lastTime: 'As last time: {{value}}',
-		notAdvice: 'These are your own records, not a diagnosis. If a number worries you, see a doctor. In an emergency, call 119.',
+		notAdvice:
+			'These are your own records, not a diagnosis. If a number worries you, see a doctor. In an emergency, call 119.',
 		delete: 'Delete this day',
-		deleting: { title: 'Delete this day?', message: 'Everything entered for it is erased.', confirmLabel: 'Delete' },
+		deleting: {
+			title: 'Delete this day?',
+			message: 'Everything entered for it is erased.',
+			confirmLabel: 'Delete',
+		},
 	},
 	goals: {
 		title: 'Goals',
@@ -201,12 +235,17 @@ export default {
 		same: 'Same as the week before',
 		systolic: '{{value}} (upper)',
 	},
-	readings: { title: 'All readings', hint: 'Add, correct or delete a day', add: 'Add a day', none: 'No readings yet' },
+	readings: {
+		title: 'All readings',
+		hint: 'Add, correct or delete a day',
+		add: 'Add a day',
+		none: 'No readings yet',
+	},
 	nearby: {
 		title: 'Hospitals near you',
 		hint: 'Uses your location only while you look',
 		off: 'Location is off, so nearby hospitals are hidden. Everything else works as usual.',
-		permissions: 'See permissions',
+		openSettings: 'Open device settings',
 		kind: 'Kind of hospital',
 		order: 'Within {{radiusKm}} km in a straight line, nearest first. Call to check the hours.',
 		fictional: 'These hospitals are fictional samples.',
@@ -218,7 +257,10 @@ export default {
 		searchInstead: 'Find a hospital by name instead',
 		searching: { title: 'Finding where you are', text: 'Your exact position never leaves this device.' },
 		failed: { title: 'We could not find where you are', text: 'Check that location is on, then try again.' },
-		refused: { title: 'Location is off', text: 'To see nearby hospitals, allow location in your device’s settings. The rest of the programme works without it.' },
+		refused: {
+			title: 'Location is off',
+			text: 'To see nearby hospitals, allow location in your device’s settings. The rest of the programme works without it.',
+		},
 	},
 	kinds: {
 		all: 'All',
@@ -251,8 +293,10 @@ export default {
 		bookThis: 'Book: {{title}}',
 		markDone: 'Already done',
 		riskTitle: 'Liver and lung',
-		riskText: 'These cancer screenings are offered only to people at higher risk, such as from hepatitis or years of heavy smoking. Ask your doctor whether they apply.',
-		disclaimer: 'This is guidance, worked out from year of birth and sex. The National Health Insurance Service (1577-1000) can confirm what applies. Infants and pupils have check-ups of their own.',
+		riskText:
+			'These cancer screenings are offered only to people at higher risk, such as from hepatitis or years of heavy smoking. Ask your doctor whether they apply.',
+		disclaimer:
+			'This is guidance, worked out from year of birth and sex. The National Health Insurance Service (1577-1000) can confirm what applies. Infants and pupils have check-ups of their own.',
 	},
 	notifications: {
 		applied: 'We have your health application, and will reply by {{replyAt}}.',
@@ -281,7 +325,8 @@ export default {
 		hospital_unknown: 'That hospital is no longer in our directory. Please choose another.',
 		health_consent_needed: 'We need your consent to go on.',
 		not_eligible: 'This person does not meet the conditions of this service.',
-		application_open: 'There is already an open application for this person. You can find it on the Health tab.',
+		application_open:
+			'There is already an open application for this person. You can find it on the Health tab.',
 		service_closed: 'This service is not taking applications.',
 		too_many_changes: 'This application cannot be changed again. Please cancel it and apply again.',
 		no_question: 'This question has already been answered.',

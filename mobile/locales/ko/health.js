@@ -41,7 +41,11 @@ export default {
 		join: '프로그램 시작하기',
 		draftKept: '작성 중인 신청서가 있어요',
 		clear: '입력 내용 지우기',
-		clearing: { title: '입력한 내용을 지울까요?', message: '작성 중인 신청서가 삭제됩니다.', confirmLabel: '지우기' },
+		clearing: {
+			title: '입력한 내용을 지울까요?',
+			message: '작성 중인 신청서가 삭제됩니다.',
+			confirmLabel: '지우기',
+		},
 	},
 	place: {
 		chooseRegion: '지역 선택',
@@ -57,9 +61,18 @@ export default {
 	consent: {
 		title: '건강 정보 수집·이용 동의',
 		what: { title: '수집 항목', text: '신청 내용, 예약 정보, 건강 기록과 목표, 검진 완료 여부' },
-		why: { title: '이용 목적', text: '헬스케어 서비스 제공에만 이용하며, 예약 내용은 해당 병원에 전달합니다. 보험 상담사와 보험금 심사 담당자는 볼 수 없습니다.' },
-		kept: { title: '보유 기간', text: '동의를 철회하실 때까지 보관합니다. 건강 탭에서 철회하시면 바로 삭제됩니다.' },
-		refusing: { title: '동의를 거부할 권리', text: '동의하지 않으면 헬스케어 서비스를 이용할 수 없으나, 보험 계약에는 영향이 없습니다.' },
+		why: {
+			title: '이용 목적',
+			text: '헬스케어 서비스 제공에만 이용하며, 예약 내용은 해당 병원에 전달합니다. 보험 상담사와 보험금 심사 담당자는 볼 수 없습니다.',
+		},
+		kept: {
+			title: '보유 기간',
+			text: '동의를 철회하실 때까지 보관합니다. 건강 탭에서 철회하시면 바로 삭제됩니다.',
+		},
+		refusing: {
+			title: '동의를 거부할 권리',
+			text: '동의하지 않으면 헬스케어 서비스를 이용할 수 없으나, 보험 계약에는 영향이 없습니다.',
+		},
 		forSelf: '건강 정보 수집·이용에 동의합니다',
 		forFamily: '{{name}} 님의 동의를 받았거나 법정대리인으로서 동의합니다',
 		agree: '동의하고 계속하기',
@@ -67,7 +80,8 @@ export default {
 		withdraw: '동의 철회',
 		withdrawal: {
 			title: '건강 정보를 모두 삭제할까요?',
-			message: '본인과 가족의 건강 기록, 목표, 신청 내용이 삭제되고 진행 중인 신청은 취소됩니다. 확정된 병원 예약은 병원에 직접 취소해 주세요. 삭제 후에는 되돌릴 수 없습니다.',
+			message:
+				'본인과 가족의 건강 기록, 목표, 신청 내용이 삭제되고 진행 중인 신청은 취소됩니다. 확정된 병원 예약은 병원에 직접 취소해 주세요. 삭제 후에는 되돌릴 수 없습니다.',
 			confirmLabel: '철회하고 삭제',
 		},
 		withdrawn: '건강 정보를 삭제했습니다.',
@@ -92,7 +106,12 @@ export default {
 		change: '신청 내용 변경',
 		changeWarning: '내용을 바꾸면 확정된 예약은 취소되고, 새로 예약해 드립니다.',
 		cancel: '신청 취소',
-		cancelling: { title: '신청을 취소할까요?', message: '언제든 다시 신청할 수 있습니다.', confirmLabel: '취소하기', cancelLabel: '유지하기' },
+		cancelling: {
+			title: '신청을 취소할까요?',
+			message: '언제든 다시 신청할 수 있습니다.',
+			confirmLabel: '취소하기',
+			cancelLabel: '유지하기',
+		},
 		cancellingBooked: '확정된 예약도 함께 취소됩니다. 언제든 다시 신청할 수 있습니다.',
 		again: '다시 신청하기',
 	},
@@ -103,13 +122,26 @@ export default {
 		confirmed: { title: '예약이 확정됐어요', text: '일정이 바뀌면 여기에서 변경하거나 취소해 주세요.' },
 		completed: { title: '모두 끝났어요', text: '도움이 필요하면 언제든 다시 신청해 주세요.' },
 		cancelled: { title: '신청이 취소됐어요', text: '언제든 다시 신청할 수 있습니다.' },
-		declined: { title: '이번에는 도와드리지 못했어요', text: '아래 사유를 확인해 주세요. 다시 신청하실 수 있습니다.' },
+		declined: {
+			title: '이번에는 도와드리지 못했어요',
+			text: '아래 사유를 확인해 주세요. 다시 신청하실 수 있습니다.',
+		},
 		erased: { title: '신청 내용이 삭제됐어요', text: '동의 철회에 따라 삭제했습니다.' },
 		joined: { title: '프로그램에 참여 중이에요', text: '하루 한 번 기록하고 변화를 살펴보세요.' },
 		left: { title: '프로그램을 마쳤어요', text: '목표와 기록을 모두 삭제했습니다.' },
 	},
-	appointment: { title: '예약 정보', reminders: '하루 전과 2시간 전에 알려 드려요', addToCalendar: '캘린더에 추가' },
-	timeline: { title: '진행 상황', question: '담당자 문의', answer: '내 답변', changed: '신청 내용 변경', rescheduled: '예약 일정 변경' },
+	appointment: {
+		title: '예약 정보',
+		reminders: '하루 전과 2시간 전에 알려 드려요',
+		addToCalendar: '캘린더에 추가',
+	},
+	timeline: {
+		title: '진행 상황',
+		question: '담당자 문의',
+		answer: '내 답변',
+		changed: '신청 내용 변경',
+		rescheduled: '예약 일정 변경',
+	},
 	programme: {
 		title: '디지털 건강 프로그램',
 		joined: '참여 중',
@@ -156,9 +188,14 @@ export default {
 		dayOpen: '{{date}}, 기록 없음',
 		hint: '측정한 항목만 입력하시면 돼요.',
 		lastTime: '지난번과 같이 {{value}}',
-		notAdvice: '직접 입력한 기록이며 진단이 아닙니다. 수치가 걱정되면 의사와 상담하시고, 응급 상황에는 119에 전화하세요.',
+		notAdvice:
+			'직접 입력한 기록이며 진단이 아닙니다. 수치가 걱정되면 의사와 상담하시고, 응급 상황에는 119에 전화하세요.',
 		delete: '이날 기록 삭제',
-		deleting: { title: '이날 기록을 삭제할까요?', message: '이날 입력한 내용이 모두 삭제됩니다.', confirmLabel: '삭제' },
+		deleting: {
+			title: '이날 기록을 삭제할까요?',
+			message: '이날 입력한 내용이 모두 삭제됩니다.',
+			confirmLabel: '삭제',
+		},
 	},
 	goals: {
 		title: '목표',
@@ -191,12 +228,17 @@ export default {
 		same: '전주와 같아요',
 		systolic: '최고 혈압 {{value}}',
 	},
-	readings: { title: '전체 기록', hint: '지난 기록 추가·수정·삭제', add: '기록 추가', none: '아직 기록이 없어요' },
+	readings: {
+		title: '전체 기록',
+		hint: '지난 기록 추가·수정·삭제',
+		add: '기록 추가',
+		none: '아직 기록이 없어요',
+	},
 	nearby: {
 		title: '가까운 병원',
 		hint: '병원을 찾을 때만 위치를 사용해요',
 		off: '위치 권한이 꺼져 있어 가까운 병원은 표시하지 않습니다. 다른 기능은 그대로 이용할 수 있어요.',
-		permissions: '권한 확인하기',
+		openSettings: '기기 설정 열기',
 		kind: '병원 종류',
 		order: '직선거리 {{radiusKm}}km 이내, 가까운 순입니다. 진료 시간은 전화로 확인해 주세요.',
 		fictional: '실제로 존재하지 않는 예시 병원입니다.',
@@ -207,8 +249,14 @@ export default {
 		noneHint: '다른 종류를 선택해 보세요. 국내 병원만 안내합니다.',
 		searchInstead: '병원 이름으로 찾아 예약하기',
 		searching: { title: '현재 위치를 찾고 있어요', text: '정확한 위치는 기기 밖으로 보내지 않습니다.' },
-		failed: { title: '현재 위치를 찾지 못했어요', text: '위치 서비스가 켜져 있는지 확인한 뒤 다시 시도해 주세요.' },
-		refused: { title: '위치 권한이 꺼져 있어요', text: '가까운 병원을 보려면 기기 설정에서 위치를 허용해 주세요. 다른 기능은 권한 없이도 이용할 수 있습니다.' },
+		failed: {
+			title: '현재 위치를 찾지 못했어요',
+			text: '위치 서비스가 켜져 있는지 확인한 뒤 다시 시도해 주세요.',
+		},
+		refused: {
+			title: '위치 권한이 꺼져 있어요',
+			text: '가까운 병원을 보려면 기기 설정에서 위치를 허용해 주세요. 다른 기능은 권한 없이도 이용할 수 있습니다.',
+		},
 	},
 	kinds: {
 		all: '전체',
@@ -242,7 +290,8 @@ export default {
 		markDone: '이미 받았어요',
 		riskTitle: '간암·폐암 검진',
 		riskText: '간염이나 오랜 흡연력 등이 있는 고위험군만 대상입니다. 해당하는지 의사와 상담해 보세요.',
-		disclaimer: '출생 연도와 성별로 계산한 참고용 안내입니다. 실제 대상 여부는 국민건강보험공단(1577-1000)에서 확인해 주세요. 영유아와 학생 검진은 별도로 진행됩니다.',
+		disclaimer:
+			'출생 연도와 성별로 계산한 참고용 안내입니다. 실제 대상 여부는 국민건강보험공단(1577-1000)에서 확인해 주세요. 영유아와 학생 검진은 별도로 진행됩니다.',
 	},
 	notifications: {
 		applied: '헬스케어 신청을 받았습니다. {{replyAt}}까지 답변드리겠습니다.',

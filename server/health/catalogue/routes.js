@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { PROGRAMME_ID } from '../../../domain/health/applications.js';
 import { unmetConditions } from '../../../domain/health/eligibility.js';
+import { regionOf } from '../../../domain/health/regions.js';
 import { serviceIdField, serviceSchema } from '../../../domain/health/service-schemas.js';
 import { Refusal } from '../../core/errors.js';
 import { wholeList } from '../../core/paging.js';
@@ -17,12 +18,14 @@ export function routes(app, ctx) {
 		'/health-services',
 		{ schema: { summary: 'List the health services, and who in the family may apply for each' } },
 		async ({ userId, headers }) => {
-			const [services, people, hasContract, open] = await Promise.all([
+			const [services, people, hasContract, open, user] = await Promise.all([
 				listServices(ctx.db),
 				listPeople(ctx.db, userId),
 				holdsContract(ctx.db, userId),
 				openApplications(ctx.db, userId).select(['id', 'personId', 'serviceId']).execute(),
+				ctx.db.selectFrom('users').select(['mobile', 'address']).where('id', '=', userId).executeTakeFirst(),
 			]);
+			const known = { mobile: user.mobile, region: regionOf(user.address ?? '') };
 			const language = /^en/i.test(headers['accept-language'] ?? '') ? 'en' : 'ko';
 			const standing = (service, person) => ({
 				...presentPerson(person),
@@ -40,6 +43,7 @@ export function routes(app, ctx) {
 						description: service.content.description[language],
 						needsLocation: service.id === PROGRAMME_ID,
 						replyBy: replyTime(ctx, service),
+						known,
 						people: people.map((person) => standing(service, person)),
 					})),
 			);

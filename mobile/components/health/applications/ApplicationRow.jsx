@@ -4,13 +4,24 @@ import { serviceIcon } from '../catalogue/icons';
 import { applicationPath } from '../paths';
 import { dotted, useHealthText } from '../useHealthText';
 
-export const STATE_TONES = { applied: 'link', accepted: 'success', completed: 'success', cancelled: 'muted', declined: 'danger' };
+export const STATE_TONES = {
+	applied: 'link',
+	accepted: 'success',
+	completed: 'success',
+	cancelled: 'muted',
+	declined: 'danger',
+};
 
 export function StateBadge({ application: { state, question, serviceId } }) {
 	const { t } = useHealthText();
 	if (question) return <Badge tone="warning" label={t('application.answerNeeded')} />;
 	const isMember = serviceId === PROGRAMME_ID && isOpen(state);
-	return <Badge tone={STATE_TONES[state]} label={t(isMember ? 'programme.joined' : `terms:applicationState.${state}`)} />;
+	return (
+		<Badge
+			tone={STATE_TONES[state]}
+			label={t(isMember ? 'programme.joined' : `terms:applicationState.${state}`)}
+		/>
+	);
 }
 
 export function Progress({ application: { state, serviceId }, className }) {

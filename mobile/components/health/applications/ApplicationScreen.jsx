@@ -44,10 +44,19 @@ function CancelButton({ application: { id, appointment } }) {
 	async function askToCancel() {
 		const texts = t('application.cancelling', { returnObjects: true });
 		const message = appointment ? t('application.cancellingBooked') : texts.message;
-		if (await confirm({ ...texts, message })) cancel.mutate(undefined, { onError: (error) => toast.error(error) });
+		if (await confirm({ ...texts, message }))
+			cancel.mutate(undefined, { onError: (error) => toast.error(error) });
 	}
 
-	return <Button needsServer variant="danger" label={t('application.cancel')} loading={cancel.isPending} onPress={askToCancel} />;
+	return (
+		<Button
+			needsServer
+			variant="danger"
+			label={t('application.cancel')}
+			loading={cancel.isPending}
+			onPress={askToCancel}
+		/>
+	);
 }
 
 function Details({ application, openSheet }) {
@@ -76,7 +85,8 @@ function Details({ application, openSheet }) {
 
 function mainAction({ id, state, question, serviceId }, t, openSheet) {
 	if (question) return { label: t('application.answer'), onPress: () => openSheet('answer') };
-	if (!isOpen(state)) return { label: t('application.again'), variant: 'secondary', onPress: () => openSheet('again') };
+	if (!isOpen(state))
+		return { label: t('application.again'), variant: 'secondary', onPress: () => openSheet('again') };
 	return serviceId === PROGRAMME_ID && { label: t('programme.open'), href: programmePath(id) };
 }
 

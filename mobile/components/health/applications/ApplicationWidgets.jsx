@@ -1,3 +1,4 @@
+import { formatMobile } from '@insurance-claims/domain/account/credentials';
 import { HAPPY_PATH, isOpen } from '@insurance-claims/domain/health/applications';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Info from 'lucide-react-native/icons/info';
@@ -15,21 +16,36 @@ import { STATE_TONES } from './ApplicationRow';
 export function AppointmentWidget({ application: { id, state, appointment } }) {
 	const { t, format } = useHealthText();
 	const { startsAt, place, address, phone, instructions } = appointment;
-	const file = { path: `${applicationUrl(id)}/calendar`, params: { language: format.language }, name: 'appointment.ics' };
+	const file = {
+		path: `${applicationUrl(id)}/calendar`,
+		params: { language: format.language },
+		name: 'appointment.ics',
+	};
 	const link = { label: t('appointment.addToCalendar'), onPress: () => shareFile(file).catch(toast.error) };
-	const callButton = phone && <IconButton icon={Phone} tone="link" label={t('nearby.call', { name: place })} onPress={() => call(phone)} />;
+	const callButton = phone && (
+		<IconButton
+			icon={Phone}
+			tone="link"
+			label={t('nearby.call', { name: place })}
+			onPress={() => call(phone)}
+		/>
+	);
 	return (
 		<Widget title={t('appointment.title')} link={isOpen(state) ? link : undefined}>
-			<Row icon={CalendarCheck} title={format.dateTime(startsAt)} subtitle={isOpen(state) && t('appointment.reminders')} />
+			<Row
+				icon={CalendarCheck}
+				title={format.dateTime(startsAt)}
+				subtitle={isOpen(state) && t('appointment.reminders')}
+			/>
 			{place ? <Row icon={MapPin} title={place} subtitle={address} action={callButton} /> : null}
 			{instructions ? <Row icon={Info} title={instructions} /> : null}
 		</Widget>
 	);
 }
 
-export function TimelineWidget({ application: { state, timeline, serviceId } }) {
+export function TimelineWidget({ application: { state, timeline } }) {
 	const { t, format } = useHealthText();
-	const titleOf = (event) => t([`timeline.${event}`, `terms:applicationState.${event}`], { context: serviceId });
+	const titleOf = (event) => t([`timeline.${event}`, `terms:applicationState.${event}`]);
 	const past = timeline.map(({ event, at, text }) => ({
 		title: titleOf(event),
 		time: format.dateTime(at),
@@ -50,7 +66,8 @@ export function RequestWidget({ application: { person, lines, note }, link }) {
 		choice: local,
 		mobile: formatMobile,
 		dates: (dates) => dates.map((date) => format.date(date, { weekday: true })).join(', '),
-		place: ({ region, hospital }) => hospital?.name ?? t('place.anywhereIn', { region: regionName(region, local) }),
+		place: ({ region, hospital }) =>
+			hospital?.name ?? t('place.anywhereIn', { region: regionName(region, local) }),
 	};
 	const facts = [
 		[t('person'), person.name],

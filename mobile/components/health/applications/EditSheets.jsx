@@ -11,12 +11,16 @@ import { useHealthText } from '../useHealthText';
 
 function ChangeForm({ application, service, onClose }) {
 	const { t, format } = useHealthText();
-	const answers = { ...firstAnswers(service, service.known), ...reusableAnswers(application, format.today()) };
+	const answers = { ...firstAnswers(service), ...reusableAnswers(application, format.today()) };
 	const form = useZodForm(formSchema(service, format.today()), { answers, note: application.note });
 	const change = useChangeApplication(application.id);
 	return (
 		<FormSheet title={t('application.change')} form={form} onSubmit={change.mutateAsync} onClose={onClose}>
-			{application.appointment ? <Banner tone="warning" message={t('application.changeWarning')} /> : <Emergency />}
+			{application.appointment ? (
+				<Banner tone="warning" message={t('application.changeWarning')} />
+			) : (
+				<Emergency />
+			)}
 			<AnswerFields form={form} service={service} />
 		</FormSheet>
 	);
@@ -37,7 +41,13 @@ export function AnswerSheet({ application, onClose }) {
 	const form = useZodForm(answerSchema, { text: '' });
 	const answer = useAnswerQuestion(application.id);
 	return (
-		<FormSheet title={t('application.question')} submitLabel={t('application.sendAnswer')} form={form} onSubmit={answer.mutateAsync} onClose={onClose}>
+		<FormSheet
+			title={t('application.question')}
+			submitLabel={t('application.sendAnswer')}
+			form={form}
+			onSubmit={answer.mutateAsync}
+			onClose={onClose}
+		>
 			<Card>
 				<Text>{application.question}</Text>
 			</Card>

@@ -35,7 +35,11 @@ function Question({ question, answer }) {
 	const [open, setOpen] = useState(false);
 	return (
 		<View>
-			<Touchable aria-expanded={open} onPress={() => setOpen(!open)} className="flex-row items-center gap-3 py-2.5">
+			<Touchable
+				aria-expanded={open}
+				onPress={() => setOpen(!open)}
+				className="flex-row items-center gap-3 py-2.5"
+			>
 				<Text className="flex-1">{question}</Text>
 				<Icon as={open ? ChevronUp : ChevronDown} size={18} />
 			</Touchable>
@@ -56,13 +60,19 @@ function Applicant({ service, person }) {
 		const href = applicationPath({ id, serviceId: service.id });
 		return <Row chevron title={nameOf(person)} trailing={<Badge tone="link" label={label} />} href={href} />;
 	}
-	const badge = unmet.length === 0 ? { tone: 'success', label: t('service.eligible') } : { label: t('service.notEligible') };
+	const badge =
+		unmet.length === 0
+			? { tone: 'success', label: t('service.eligible') }
+			: { label: t('service.notEligible') };
 	return <Row title={nameOf(person)} subtitle={obstacleOf(t, person)} trailing={<Badge {...badge} />} />;
 }
 
 export function ReplyTime({ service }) {
 	const { t, format } = useHealthText();
-	const message = service.id === PROGRAMME_ID ? t('service.startsAtOnce') : t('service.replyBy', { time: format.dateTime(service.replyBy) });
+	const message =
+		service.id === PROGRAMME_ID
+			? t('service.startsAtOnce')
+			: t('service.replyBy', { time: format.dateTime(service.replyBy) });
 	return <Banner icon={Clock} message={message} />;
 }
 

@@ -13,7 +13,8 @@ import { canApply, obstacleOf } from './standing';
 function MainAction({ service, onApply }) {
 	const { t } = useHealthText();
 	const hasDraft = useHasDraft(service.id);
-	if (service.people.some(canApply)) return <Button label={t(hasDraft ? 'service.resume' : 'service.apply')} onPress={onApply} />;
+	if (service.people.some(canApply))
+		return <Button label={t(hasDraft ? 'service.resume' : 'service.apply')} onPress={onApply} />;
 	const id = service.people.find((person) => person.openApplicationId)?.openApplicationId;
 	if (!id) return <Button label={t('service.apply')} disabledReason={obstacleOf(t, service.people[0])} />;
 	const label = t(service.id === PROGRAMME_ID ? 'programme.open' : 'service.seeApplication');

@@ -11,9 +11,17 @@ function ServiceRow({ service, programme }) {
 	const row = { icon: serviceIcon(service.icon), title: local(service.content.title) };
 	if (programme && service.id === PROGRAMME_ID) {
 		const streak = programme.streak > 1 && t('programme.streak', { count: programme.streak });
-		return <Row {...row} subtitle={dotted(t('programme.joined'), streak)} href={programmePath(programme.id)} />;
+		return (
+			<Row {...row} subtitle={dotted(t('programme.joined'), streak)} href={programmePath(programme.id)} />
+		);
 	}
-	return <Row {...row} subtitle={hasDraft ? t('form.draftKept') : local(service.content.tagline)} href={servicePath(service.id)} />;
+	return (
+		<Row
+			{...row}
+			subtitle={hasDraft ? t('form.draftKept') : local(service.content.tagline)}
+			href={servicePath(service.id)}
+		/>
+	);
 }
 
 export function ServicesWidget({ services, programme }) {

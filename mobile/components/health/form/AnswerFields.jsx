@@ -8,9 +8,20 @@ import { PlaceField } from './PlaceField';
 function AnswerField({ form, field }) {
 	const { local } = useHealthText();
 	const { type, label, hint, optional, options, maxCount } = field;
-	const props = { form, name: `answers.${field.name}`, label: local(label), hint: hint && local(hint), optional };
+	const props = {
+		form,
+		name: `answers.${field.name}`,
+		label: local(label),
+		hint: hint && local(hint),
+		optional,
+	};
 	if (type === 'choice') {
-		return <ChoiceField {...props} options={options.map((option) => ({ ...option, label: local(option.label) }))} />;
+		return (
+			<ChoiceField
+				{...props}
+				options={options.map((option) => ({ ...option, label: local(option.label) }))}
+			/>
+		);
 	}
 	if (type === 'dates') return <DatesField {...props} maxCount={maxCount} />;
 	if (type === 'place') return <PlaceField {...props} />;

@@ -1,12 +1,23 @@
 import { idField } from '@insurance-claims/domain/fields';
 import { PROGRAMME_ID } from '@insurance-claims/domain/health/applications';
 import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { View } from 'react-native';
 import { z } from 'zod';
 import { useApply } from '@/api/health';
+import { refreshAreas } from '@/api/queryClient';
+import { PersonSheet } from '@/components/coverage/PersonSheet';
 import { Banner, Button, confirm, Text } from '@/components/ui';
-import { CheckboxField, ChoiceField, Sheet, SubmitButton, useSubmit, useZodForm } from '@/components/ui/forms';
+import {
+	CheckboxField,
+	ChoiceField,
+	Sheet,
+	SubmitButton,
+	useSubmit,
+	useZodForm,
+} from '@/components/ui/forms';
 import { useFormDraft } from '@/hooks/useFormDraft';
 import { ReplyTime } from '../catalogue/ServiceDetails';
 import { canApply, obstacleOf } from '../catalogue/standing';
@@ -25,7 +36,7 @@ function useApplicationForm(service, preset) {
 	const { format } = useHealthText();
 	const [defaults] = useState({
 		personId: preset.personId ?? (service.people.find(canApply) ?? service.people[0]).id,
-		answers: { ...firstAnswers(service, service.known), ...preset.answers },
+		answers: { ...firstAnswers(service), ...preset.answers },
 		note: '',
 		consent: false,
 	});
@@ -52,11 +63,42 @@ function Obstacle({ service, person, onLeave }) {
 	const id = person.openApplicationId;
 	const href = id && applicationPath({ id, serviceId: service.id });
 	const action = id ? { label: t('service.seeApplication'), href, onPress: onLeave } : undefined;
-	return <Banner tone="warning" title={t('service.notEligible')} message={obstacleOf(t, person)} action={action} />;
+	return (
+		<Banner tone="warning" title={t('service.notEligible')} message={obstacleOf(t, person)} action={action} />
+	);
+}
+
+function PersonField({ form, service }) {
+	const { t, nameOf } = useHealthText();
+	const [adding, setAdding] = useState(false);
+	const options = service.people.map((person) => ({ value: person.id, label: nameOf(person) }));
+
+	async function choose({ id }) {
+		await refreshAreas(['health']);
+		form.setValue('personId', id);
+	}
+
+	return (
+		<View>
+			<ChoiceField form={form} name="personId" label={t('person')} options={options} />
+			{!service.eligibility.selfOnly && (
+				<Button
+					needsServer
+					variant="link"
+					size="small"
+					icon={Plus}
+					label={t('form.addPerson')}
+					className="-mb-2 -ml-3 max-w-full self-start"
+					onPress={() => setAdding(true)}
+				/>
+			)}
+			{adding && <PersonSheet onSaved={choose} onClose={() => setAdding(false)} />}
+		</View>
+	);
 }
 
 function ApplicationForm({ service, preset, replacesScreen, onClose }) {
-	const { t, local, nameOf } = useHealthText();
+	const { t, local } = useHealthText();
 	const { form, clear, clearDraft } = useApplicationForm(service, preset);
 	const hasDraft = useHasDraft(service.id);
 	const apply = useApply();
@@ -77,18 +119,13 @@ function ApplicationForm({ service, preset, replacesScreen, onClose }) {
 
 	// After a lost reply the open application may be this very one, which a retry then returns.
 	const isBlocked = !canApply(person) && apply.isIdle;
-	const footer = !isBlocked && <SubmitButton submission={submission} label={t(isProgramme ? 'form.join' : 'form.send')} />;
+	const footer = !isBlocked && (
+		<SubmitButton submission={submission} label={t(isProgramme ? 'form.join' : 'form.send')} />
+	);
 	return (
 		<Sheet title={local(service.content.title)} onClose={onClose} footer={footer}>
 			<Emergency />
-			{service.people.length > 1 && (
-				<ChoiceField
-					form={form}
-					name="personId"
-					label={t('person')}
-					options={service.people.map((one) => ({ value: one.id, label: nameOf(one) }))}
-				/>
-			)}
+			<PersonField form={form} service={service} />
 			{isBlocked ? (
 				<Obstacle service={service} person={person} onLeave={onClose} />
 			) : (
@@ -98,7 +135,13 @@ function ApplicationForm({ service, preset, replacesScreen, onClose }) {
 						{t('consent.title')}
 					</Text>
 					<ConsentTerms />
-					<CheckboxField form={form} name="consent" label={t(person.relation === 'self' ? 'consent.forSelf' : 'consent.forFamily', { name: person.name })} />
+					<CheckboxField
+						form={form}
+						name="consent"
+						label={t(person.relation === 'self' ? 'consent.forSelf' : 'consent.forFamily', {
+							name: person.name,
+						})}
+					/>
 					<ReplyTime service={service} />
 				</>
 			)}

@@ -23,7 +23,12 @@ export function DatesField({ form, name, maxCount, hint, ...frame }) {
 	}
 
 	return (
-		<Field {...frame} hint={hint ?? t('form.datesHint', { count: maxCount })} error={fieldState.error} errorParams={allowed}>
+		<Field
+			{...frame}
+			hint={hint ?? t('form.datesHint', { count: maxCount })}
+			error={fieldState.error}
+			errorParams={allowed}
+		>
 			<View className="flex-row flex-wrap gap-2">
 				{dates.map((date) => (
 					<Chip
@@ -36,11 +41,23 @@ export function DatesField({ form, name, maxCount, hint, ...frame }) {
 					/>
 				))}
 				{hasRoom && (
-					<Button size="small" variant="secondary" icon={Plus} label={t('form.addDate')} aria-expanded={picking} onPress={() => setPicking(!picking)} />
+					<Button
+						size="small"
+						variant="secondary"
+						icon={Plus}
+						label={t('form.addDate')}
+						aria-expanded={picking}
+						onPress={() => setPicking(!picking)}
+					/>
 				)}
 			</View>
 			{picking && hasRoom && (
-				<Calendar {...allowed} value={dates.at(-1)} onChange={add} isDisabled={(date) => dates.includes(date)} />
+				<Calendar
+					{...allowed}
+					value={dates.at(-1)}
+					onChange={add}
+					isDisabled={(date) => dates.includes(date)}
+				/>
 			)}
 		</Field>
 	);

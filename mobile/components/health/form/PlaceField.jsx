@@ -35,7 +35,12 @@ function Matches({ text, region, onChoose }) {
 	return (
 		<Card className="py-2" aria-live="polite">
 			{data.items.map((hospital) => (
-				<Row key={hospital.id} title={hospital.name} subtitle={hospital.address} onPress={() => onChoose(hospital)} />
+				<Row
+					key={hospital.id}
+					title={hospital.name}
+					subtitle={hospital.address}
+					onPress={() => onChoose(hospital)}
+				/>
 			))}
 			{remark ? (
 				<Text variant="label" tone="muted" className="py-1.5">
@@ -49,7 +54,10 @@ function Matches({ text, region, onChoose }) {
 function RegionPicker({ value, onChange }) {
 	const { t, local } = useHealthText();
 	const [open, setOpen] = useState(false);
-	const options = [...REGIONS.map((region) => ({ value: region.id, label: local(region) })), { value: null, label: t('place.anyRegion') }];
+	const options = [
+		...REGIONS.map((region) => ({ value: region.id, label: local(region) })),
+		{ value: null, label: t('place.anyRegion') },
+	];
 
 	function choose(region) {
 		onChange(region);
@@ -67,7 +75,9 @@ function RegionPicker({ value, onChange }) {
 					onPress={() => setOpen(!open)}
 				/>
 			</Card>
-			{open && <ChipGroup label={t('place.chooseRegion')} options={options} value={value} onChange={choose} />}
+			{open && (
+				<ChipGroup label={t('place.chooseRegion')} options={options} value={value} onChange={choose} />
+			)}
 		</>
 	);
 }
@@ -92,8 +102,17 @@ export function PlaceField({ form, name, hint, ...frame }) {
 	}
 	return (
 		<Field {...frame} hint={hint ?? t('place.hint')} error={fieldState.error}>
-			<RegionPicker value={region} onChange={(chosen) => field.onChange({ region: chosen, hospital: null })} />
-			<Input label={t('place.search')} placeholder={t('place.search')} inputMode="search" value={text} onChangeText={setText} />
+			<RegionPicker
+				value={region}
+				onChange={(chosen) => field.onChange({ region: chosen, hospital: null })}
+			/>
+			<Input
+				label={t('place.search')}
+				placeholder={t('place.search')}
+				inputMode="search"
+				value={text}
+				onChangeText={setText}
+			/>
 			{tidyLine(text) ? <Matches text={text} region={region} onChoose={choose} /> : null}
 		</Field>
 	);

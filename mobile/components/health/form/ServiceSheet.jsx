@@ -11,7 +11,12 @@ export function ServiceSheet({ serviceId, onClose, children }) {
 	if (service) return children(service);
 	return (
 		<Sheet title={t('title')} onClose={onClose}>
-			<QueryView query={services} skeleton={<Skeleton cards={1} />} isEmpty={() => true} empty={{ title: t('errors.service_closed') }} />
+			<QueryView
+				query={services}
+				skeleton={<Skeleton cards={1} />}
+				isEmpty={() => true}
+				empty={{ title: t('errors.service_closed') }}
+			/>
 		</Sheet>
 	);
 }

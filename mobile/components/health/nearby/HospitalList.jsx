@@ -16,7 +16,8 @@ import { dotted, useHealthText } from '../useHealthText';
 
 const ALL = 'all';
 
-const describeDistance = (km) => (km < 0.995 ? `${Math.round(km * 100) * 10} m` : `${km.toFixed(km < 10 ? 1 : 0)} km`);
+const describeDistance = (km) =>
+	km < 0.995 ? `${Math.round(km * 100) * 10} m` : `${km.toFixed(km < 10 ? 1 : 0)} km`;
 
 function HospitalCard({ hospital, onBook }) {
 	const { t } = useHealthText();
@@ -24,11 +25,29 @@ function HospitalCard({ hospital, onBook }) {
 	const button = { size: 'small', variant: 'secondary', className: 'max-w-full grow' };
 	return (
 		<Card className="gap-1.5 pt-2.5">
-			<Row title={name} subtitle={dotted(t(`kinds.${kind}`), address)} trailing={describeDistance(distanceKm)} />
+			<Row
+				title={name}
+				subtitle={dotted(t(`kinds.${kind}`), address)}
+				trailing={describeDistance(distanceKm)}
+			/>
 			<View className="flex-row flex-wrap gap-2">
-				{phone && <Button {...button} icon={Phone} label={t('nearby.callShort')} aria-label={t('nearby.call', { name })} onPress={() => call(phone)} />}
+				{phone && (
+					<Button
+						{...button}
+						icon={Phone}
+						label={t('nearby.callShort')}
+						aria-label={t('nearby.call', { name })}
+						onPress={() => call(phone)}
+					/>
+				)}
 				{isBookable(kind) && (
-					<Button {...button} icon={CalendarPlus} label={t('nearby.book')} aria-label={`${t('nearby.book')}: ${name}`} onPress={onBook} />
+					<Button
+						{...button}
+						icon={CalendarPlus}
+						label={t('nearby.book')}
+						aria-label={`${t('nearby.book')}: ${name}`}
+						onPress={onBook}
+					/>
 				)}
 			</View>
 		</Card>
@@ -78,7 +97,9 @@ export function HospitalList({ position }) {
 				renderItem={(hospital) => <HospitalCard hospital={hospital} onBook={() => setBooking(hospital)} />}
 				empty={{ icon: Hospital, title: t('nearby.none'), message: t('nearby.noneHint') }}
 			/>
-			{booking && <ApplySheet serviceId={BOOKING_ID} preset={bookingPreset(booking)} onClose={() => setBooking(null)} />}
+			{booking && (
+				<ApplySheet serviceId={BOOKING_ID} preset={bookingPreset(booking)} onClose={() => setBooking(null)} />
+			)}
 		</>
 	);
 }

@@ -3,6 +3,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { ScrollView } from 'react-native';
 import { Button, EmptyState, Screen, Spinner } from '@/components/ui';
+import { openDeviceSettings } from '@/device/settings';
 import { servicePath } from '../paths';
 import { ProgrammeView } from '../programme/ProgrammeView';
 import { useHealthText } from '../useHealthText';
@@ -23,7 +24,14 @@ function Nearby() {
 				message={t(`nearby.${status}.text`)}
 				action={!searching && { label: t('common:retry'), onPress: retry }}
 			>
-				{searching ? <Spinner /> : <Button variant="link" label={t('nearby.searchInstead')} href={servicePath(BOOKING_ID)} />}
+				{status === 'refused' && openDeviceSettings && (
+					<Button variant="link" label={t('nearby.openSettings')} onPress={() => openDeviceSettings()} />
+				)}
+				{searching ? (
+					<Spinner />
+				) : (
+					<Button variant="link" label={t('nearby.searchInstead')} href={servicePath(BOOKING_ID)} />
+				)}
 			</EmptyState>
 		</ScrollView>
 	);

@@ -1,4 +1,5 @@
 import { MEASURE_NAMES, MEASURES } from '@insurance-claims/domain/health/readings';
+import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui';
 import { TextField } from '@/components/ui/forms';
@@ -7,7 +8,8 @@ import { useHealthText } from '../useHealthText';
 import { describeMetric } from './metrics';
 
 /** Measures as the text of their fields. */
-export const typedMeasures = (measures) => Object.fromEntries(MEASURE_NAMES.map((name) => [name, String(measures[name] ?? '')]));
+export const typedMeasures = (measures) =>
+	Object.fromEntries(MEASURE_NAMES.map((name) => [name, String(measures[name] ?? '')]));
 
 function MeasureField({ name, ...props }) {
 	const { t, format } = useHealthText();
@@ -28,10 +30,11 @@ function MeasureField({ name, ...props }) {
 export function MeasureFields({ form, shortcuts }) {
 	const text = useHealthText();
 	const { isLarge } = useTheme();
+	const { isSubmitted } = useFormState({ control: form.control });
 
 	function fill(measures) {
 		for (const [name, value] of Object.entries(measures)) {
-			form.setValue(name, String(value), { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+			form.setValue(name, String(value), { shouldDirty: true, shouldValidate: isSubmitted });
 		}
 	}
 
@@ -42,7 +45,14 @@ export function MeasureFields({ form, shortcuts }) {
 				<View className="flex-row flex-wrap gap-2">
 					{shortcuts[metric].map(({ measures, label }, index) => {
 						const value = describeMetric(text, metric, measures);
-						return <Chip key={index} className="px-3" label={label ? text.t(label, { value }) : value} onPress={() => fill(measures)} />;
+						return (
+							<Chip
+								key={index}
+								className="px-3"
+								label={label ? text.t(label, { value }) : value}
+								onPress={() => fill(measures)}
+							/>
+						);
 					})}
 				</View>
 			)}

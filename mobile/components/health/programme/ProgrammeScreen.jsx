@@ -28,7 +28,11 @@ function Manage({ programme }) {
 	const openPath = useOpenPath();
 	const leave = useLeaveProgramme(programme.id);
 	const [editingGoals, setEditingGoals] = useState(false);
-	const file = { path: `${programmeUrl(programme.id)}/export`, params: { language: format.language }, name: 'health-readings.csv' };
+	const file = {
+		path: `${programmeUrl(programme.id)}/export`,
+		params: { language: format.language },
+		name: 'health-readings.csv',
+	};
 
 	function left() {
 		toast.success(t('programme.left'));
@@ -36,16 +40,46 @@ function Manage({ programme }) {
 	}
 
 	async function askToLeave() {
-		if (await confirm(t('programme.leaving', { returnObjects: true }))) await leave.mutateAsync().then(left, toast.error);
+		if (await confirm(t('programme.leaving', { returnObjects: true })))
+			await leave.mutateAsync().then(left, toast.error);
 	}
 
 	return (
 		<Widget title={t('programme.manage')}>
-			<Row icon={Target} title={t('goals.title')} subtitle={describeReading(text, programme.goals) || t('goals.none')} onPress={() => setEditingGoals(true)} />
-			<Row icon={List} title={t('readings.title')} subtitle={t('readings.hint')} href={`${programmePath(programme.id)}/readings`} />
-			<Row needsServer icon={Download} title={t('programme.export')} subtitle={t('programme.exportHint')} onPress={() => shareFile(file).catch(toast.error)} />
-			<Row icon={UserPlus} title={t('programme.about')} subtitle={t('programme.aboutHint')} href={servicePath(PROGRAMME_ID)} />
-			<Row needsServer icon={LogOut} tone="danger" titleTone="danger" title={t('programme.leave')} disabled={leave.isPending} onPress={askToLeave} />
+			<Row
+				icon={Target}
+				title={t('goals.title')}
+				subtitle={describeReading(text, programme.goals) || t('goals.none')}
+				onPress={() => setEditingGoals(true)}
+			/>
+			<Row
+				icon={List}
+				title={t('readings.title')}
+				subtitle={t('readings.hint')}
+				href={`${programmePath(programme.id)}/readings`}
+			/>
+			<Row
+				needsServer
+				icon={Download}
+				title={t('programme.export')}
+				subtitle={t('programme.exportHint')}
+				onPress={() => shareFile(file).catch(toast.error)}
+			/>
+			<Row
+				icon={UserPlus}
+				title={t('programme.about')}
+				subtitle={t('programme.aboutHint')}
+				href={servicePath(PROGRAMME_ID)}
+			/>
+			<Row
+				needsServer
+				icon={LogOut}
+				tone="danger"
+				titleTone="danger"
+				title={t('programme.leave')}
+				disabled={leave.isPending}
+				onPress={askToLeave}
+			/>
 			{editingGoals && <GoalsSheet programme={programme} onClose={() => setEditingGoals(false)} />}
 		</Widget>
 	);

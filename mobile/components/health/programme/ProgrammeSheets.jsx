@@ -9,13 +9,21 @@ import { hasMeasures } from './metrics';
 
 const choicesOf = (name, values) => values.map((value) => ({ measures: { [name]: value } }));
 
-const USUAL = { steps: choicesOf('steps', [5000, 7000, 10_000]), sleep: choicesOf('sleepHours', [5, 6, 7, 8, 9]) };
+const USUAL = {
+	steps: choicesOf('steps', [5000, 7000, 10_000]),
+	sleep: choicesOf('sleepHours', [5, 6, 7, 8, 9]),
+};
 
 /** The latest value before `date`, as a shortcut. */
 function lastTime({ week }, metric, date) {
 	const point = week.points.findLast((day) => day.from < date && day[METRICS[metric][0]] != null);
 	if (!point) return [];
-	return [{ label: 'checkIn.lastTime', measures: Object.fromEntries(METRICS[metric].map((name) => [name, point[name]])) }];
+	return [
+		{
+			label: 'checkIn.lastTime',
+			measures: Object.fromEntries(METRICS[metric].map((name) => [name, point[name]])),
+		},
+	];
 }
 
 /** Checks in for `reading.date`, or corrects what that day holds. */
@@ -26,7 +34,11 @@ export function CheckInSheet({ programme, reading, onClose }) {
 	const form = useZodForm(readingSchema, typedMeasures(reading));
 	const save = useSaveReading(id, date);
 	const remove = useDeleteReading(id, date);
-	const shortcuts = { ...USUAL, weight: lastTime(programme, 'weight', date), pressure: lastTime(programme, 'pressure', date) };
+	const shortcuts = {
+		...USUAL,
+		weight: lastTime(programme, 'weight', date),
+		pressure: lastTime(programme, 'pressure', date),
+	};
 
 	async function submit(values) {
 		await save.mutateAsync(values);
@@ -34,7 +46,8 @@ export function CheckInSheet({ programme, reading, onClose }) {
 	}
 
 	async function askToDelete() {
-		if (await confirm(t('checkIn.deleting', { returnObjects: true }))) remove.mutate(undefined, { onSuccess: onClose });
+		if (await confirm(t('checkIn.deleting', { returnObjects: true })))
+			remove.mutate(undefined, { onSuccess: onClose });
 	}
 
 	const title = dotted(person.relation !== 'self' && person.name, format.date(date, { weekday: true }));
@@ -46,7 +59,15 @@ export function CheckInSheet({ programme, reading, onClose }) {
 				{t('checkIn.notAdvice')}
 			</Text>
 			<FormError error={remove.error} />
-			{hasMeasures(reading) && <Button needsServer variant="danger" label={t('checkIn.delete')} loading={remove.isPending} onPress={askToDelete} />}
+			{hasMeasures(reading) && (
+				<Button
+					needsServer
+					variant="danger"
+					label={t('checkIn.delete')}
+					loading={remove.isPending}
+					onPress={askToDelete}
+				/>
+			)}
 		</FormSheet>
 	);
 }

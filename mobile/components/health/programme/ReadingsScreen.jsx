@@ -18,7 +18,11 @@ function DaySheet({ programmeId, onFound, onClose }) {
 	const find = useFindReading(programmeId);
 	return (
 		<Sheet title={t('readings.add')} onClose={onClose}>
-			<Calendar {...readingDates(format.today())} value={find.variables} onChange={(date) => find.mutate(date, { onSuccess: onFound })} />
+			<Calendar
+				{...readingDates(format.today())}
+				value={find.variables}
+				onChange={(date) => find.mutate(date, { onSuccess: onFound })}
+			/>
 			{find.isPending && <Spinner />}
 			<FormError error={find.error} />
 		</Sheet>
@@ -35,7 +39,11 @@ export function ReadingsScreen() {
 	const edit = (reading) => setSheet({ reading });
 	const onClose = () => setSheet({});
 	return (
-		<Screen title={t('readings.title')} scroll={false} actions={<IconButton needsServer icon={Plus} tone="link" {...add} />}>
+		<Screen
+			title={t('readings.title')}
+			scroll={false}
+			actions={<IconButton needsServer icon={Plus} tone="link" {...add} />}
+		>
 			<ProgrammeView>
 				{(programme) => (
 					<>
@@ -43,12 +51,18 @@ export function ReadingsScreen() {
 							query={readings}
 							keyExtractor={({ date }) => date}
 							renderItem={(reading) => (
-								<Row title={format.date(reading.date, { weekday: true })} subtitle={describeReading(text, reading)} onPress={() => edit(reading)} />
+								<Row
+									title={format.date(reading.date, { weekday: true })}
+									subtitle={describeReading(text, reading)}
+									onPress={() => edit(reading)}
+								/>
 							)}
 							empty={{ icon: NotebookPen, title: t('readings.none'), action: add }}
 						/>
 						{sheet.picking && <DaySheet programmeId={id} onFound={edit} onClose={onClose} />}
-						{sheet.reading && <CheckInSheet programme={programme} reading={sheet.reading} onClose={onClose} />}
+						{sheet.reading && (
+							<CheckInSheet programme={programme} reading={sheet.reading} onClose={onClose} />
+						)}
 					</>
 				)}
 			</ProgrammeView>

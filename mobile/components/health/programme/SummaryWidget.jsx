@@ -10,7 +10,10 @@ function describeChange(text, metric, changes) {
 	if (change === null) return null;
 	if (change === 0) return text.t('summary.same');
 	const size = Math.abs(change);
-	const value = metric === 'pressure' ? text.t('summary.systolic', { value: size }) : describeMetric(text, metric, { [name]: size });
+	const value =
+		metric === 'pressure'
+			? text.t('summary.systolic', { value: size })
+			: describeMetric(text, metric, { [name]: size });
 	return text.t(change > 0 ? 'summary.up' : 'summary.down', { value });
 }
 
@@ -28,7 +31,10 @@ export function SummaryWidget({ week: { days, averages, changes, daysAtGoal } })
 						key={metric}
 						icon={METRIC_LOOKS[metric].icon}
 						title={t('summary.average', { value: describeMetric(text, metric, averages), context: metric })}
-						subtitle={dotted(count != null && t('summary.atGoal', { count }), describeChange(text, metric, changes))}
+						subtitle={dotted(
+							count != null && t('summary.atGoal', { count }),
+							describeChange(text, metric, changes),
+						)}
 					/>
 				);
 			})}

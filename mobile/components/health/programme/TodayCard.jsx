@@ -13,13 +13,30 @@ function Day({ reading, onPress }) {
 	const { t, format } = useHealthText();
 	const done = hasMeasures(reading);
 	const isToday = reading.date === format.today();
-	const label = t(done ? 'checkIn.dayDone' : 'checkIn.dayOpen', { date: format.date(reading.date, { weekday: true }) });
+	const label = t(done ? 'checkIn.dayDone' : 'checkIn.dayOpen', {
+		date: format.date(reading.date, { weekday: true }),
+	});
 	return (
 		<Touchable aria-label={label} onPress={onPress} className="flex-1 items-center gap-1">
-			<View className={cn('h-8 w-8 items-center justify-center rounded-full', done ? 'bg-primary' : 'border border-dashed border-outline')}>
-				<Icon as={done ? Check : Plus} tone={done ? 'onPrimary' : 'muted'} size={16} strokeWidth={done ? 2.5 : 1.6} />
+			<View
+				className={cn(
+					'h-8 w-8 items-center justify-center rounded-full',
+					done ? 'bg-primary' : 'border border-dashed border-outline',
+				)}
+			>
+				<Icon
+					as={done ? Check : Plus}
+					tone={done ? 'onPrimary' : 'muted'}
+					size={16}
+					strokeWidth={done ? 2.5 : 1.6}
+				/>
 			</View>
-			<Text variant="caption" tone={isToday ? 'default' : 'muted'} maxScale={1.3} className={cn(isToday && 'font-bold')}>
+			<Text
+				variant="caption"
+				tone={isToday ? 'default' : 'muted'}
+				maxScale={1.3}
+				className={cn(isToday && 'font-bold')}
+			>
 				{format.weekday(reading.date)}
 			</Text>
 		</Touchable>
@@ -39,7 +56,9 @@ export function TodayCard({ programme }) {
 			<View className="flex-row items-center gap-3">
 				<Icon as={Flame} tone={streak > 0 ? 'warning' : 'muted'} size={32} />
 				<View className="flex-1">
-					<Text variant="title">{streak > 0 ? t('programme.streak', { count: streak }) : t('programme.noStreak')}</Text>
+					<Text variant="title">
+						{streak > 0 ? t('programme.streak', { count: streak }) : t('programme.noStreak')}
+					</Text>
 					<Text variant="label" tone="muted">
 						{done ? describeReading(text, today) : t('checkIn.notYet')}
 					</Text>
@@ -50,8 +69,18 @@ export function TodayCard({ programme }) {
 					<Day key={from} reading={readingOn(programme, from)} onPress={() => setDate(from)} />
 				))}
 			</View>
-			<Button variant={done ? 'secondary' : 'primary'} label={t(done ? 'checkIn.editToday' : 'checkIn.today')} onPress={() => setDate(today.date)} />
-			{date && <CheckInSheet programme={programme} reading={readingOn(programme, date)} onClose={() => setDate(null)} />}
+			<Button
+				variant={done ? 'secondary' : 'primary'}
+				label={t(done ? 'checkIn.editToday' : 'checkIn.today')}
+				onPress={() => setDate(today.date)}
+			/>
+			{date && (
+				<CheckInSheet
+					programme={programme}
+					reading={readingOn(programme, date)}
+					onClose={() => setDate(null)}
+				/>
+			)}
 		</Card>
 	);
 }

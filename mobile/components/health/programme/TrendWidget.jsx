@@ -26,7 +26,12 @@ function RangeSwitch({ value, onChange }) {
 					onPress={() => onChange(range)}
 					className={cn('flex-1 items-center rounded-lg', range === value && 'border border-track bg-card')}
 				>
-					<Text variant="label" tone={range === value ? 'default' : 'muted'} maxScale={1.5} className={cn(range === value && 'font-semibold')}>
+					<Text
+						variant="label"
+						tone={range === value ? 'default' : 'muted'}
+						maxScale={1.5}
+						className={cn(range === value && 'font-semibold')}
+					>
 						{t(`chart.${range}`)}
 					</Text>
 				</Touchable>
@@ -38,7 +43,9 @@ function RangeSwitch({ value, onChange }) {
 function axisLabels(points, format) {
 	if (isMonth(points[0])) return points.map(({ from }) => String(Number(from.slice(5, 7))));
 	if (points.length <= 7) return points.map(({ from }) => format.weekday(from));
-	return [points[0], points[points.length / 2], points.at(-1)].map(({ from }) => format.date(from, { year: false }));
+	return [points[0], points[points.length / 2], points.at(-1)].map(({ from }) =>
+		format.date(from, { year: false }),
+	);
 }
 
 /** The period's average, or the value of the point that was tapped, above its chart. */
@@ -46,10 +53,14 @@ function Trend({ trend: { points, averages }, metric, goals }) {
 	const text = useHealthText();
 	const { t, format } = text;
 	const [selected, setSelected] = useState(null);
-	const nameOf = (span) => (isMonth(span) ? format.month(span.from.slice(0, 7)) : format.date(span.from, { weekday: true }));
+	const nameOf = (span) =>
+		isMonth(span) ? format.month(span.from.slice(0, 7)) : format.date(span.from, { weekday: true });
 	const point = points[selected];
 	const goal = describeMetric(text, metric, goals);
-	const formatTick = (value) => (value >= 1000 ? t('units.thousands', { thousands: value / 1000, value: format.number(value) }) : String(value));
+	const formatTick = (value) =>
+		value >= 1000
+			? t('units.thousands', { thousands: value / 1000, value: format.number(value) })
+			: String(value);
 
 	if (!describeMetric(text, metric, averages)) {
 		return (
@@ -70,7 +81,11 @@ function Trend({ trend: { points, averages }, metric, goals }) {
 					{describeMetric(text, metric, point ?? averages) ?? t('chart.noValue')}
 				</Text>
 				<Text variant="label" tone="muted">
-					{dotted(point && nameOf(point), (!point || isMonth(point)) && t('chart.average'), goal && t('goals.of', { value: goal }))}
+					{dotted(
+						point && nameOf(point),
+						(!point || isMonth(point)) && t('chart.average'),
+						goal && t('goals.of', { value: goal }),
+					)}
 				</Text>
 			</View>
 			<TrendChart
@@ -90,7 +105,8 @@ export function TrendWidget({ programme }) {
 	const [metric, range] = [oneOf(METRIC_NAMES, params.metric), oneOf(TREND_RANGES, params.range)];
 	const [back, setBack] = useState(0);
 	const query = useTrend(programme.id, range, back);
-	const nameOf = (date) => (isMonth(query.data.points[0]) ? format.month(date.slice(0, 7)) : format.date(date));
+	const nameOf = (date) =>
+		isMonth(query.data.points[0]) ? format.month(date.slice(0, 7)) : format.date(date);
 
 	function chooseRange(chosen) {
 		setBack(0);
@@ -108,7 +124,13 @@ export function TrendWidget({ programme }) {
 			<Card className="gap-1">
 				<RangeSwitch value={range} onChange={chooseRange} />
 				<View className="-mx-3 flex-row items-center">
-					<IconButton icon={ChevronLeft} tone="link" label={t('chart.earlier')} disabled={back >= maxBack(range)} onPress={() => setBack(back + 1)} />
+					<IconButton
+						icon={ChevronLeft}
+						tone="link"
+						label={t('chart.earlier')}
+						disabled={back >= maxBack(range)}
+						onPress={() => setBack(back + 1)}
+					/>
 					<View className="flex-1">
 						{query.isPlaceholderData ? (
 							<Spinner />
@@ -118,10 +140,18 @@ export function TrendWidget({ programme }) {
 							</Text>
 						)}
 					</View>
-					<IconButton icon={ChevronRight} tone="link" label={t('chart.later')} disabled={back === 0} onPress={() => setBack(back - 1)} />
+					<IconButton
+						icon={ChevronRight}
+						tone="link"
+						label={t('chart.later')}
+						disabled={back === 0}
+						onPress={() => setBack(back - 1)}
+					/>
 				</View>
 				<QueryView query={query} skeleton={<Spinner style={{ height: 240 }} />}>
-					{(trend) => <Trend key={`${trend.from}/${trend.to}`} trend={trend} metric={metric} goals={programme.goals} />}
+					{(trend) => (
+						<Trend key={`${trend.from}/${trend.to}`} trend={trend} metric={metric} goals={programme.goals} />
+					)}
 				</QueryView>
 			</Card>
 		</>

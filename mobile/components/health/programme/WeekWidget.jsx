@@ -27,9 +27,15 @@ export function WeekWidget({ programme }) {
 				link={link}
 				className="py-3"
 			>
-				<TrendChart {...chartOf(text, 'steps', week.points, goals, dayOf)} labels={week.points.map(dayOf)} height={HEIGHT} />
+				<TrendChart
+					{...chartOf(text, 'steps', week.points, goals, dayOf)}
+					labels={week.points.map(dayOf)}
+					height={HEIGHT}
+				/>
 			</Widget>
-			{checkingIn && <CheckInSheet programme={programme} reading={today} onClose={() => setCheckingIn(false)} />}
+			{checkingIn && (
+				<CheckInSheet programme={programme} reading={today} onClose={() => setCheckingIn(false)} />
+			)}
 		</>
 	);
 }

@@ -20,7 +20,10 @@ export function describeMetric({ t, format }, metric, measures) {
 	if (metric !== 'sleep') return t(`units.${metric}`, { value: values.map(format.number).join('/') });
 	const total = Math.round(values[0] * 60);
 	const [hours, minutes] = [Math.floor(total / 60), total % 60];
-	const parts = [(hours > 0 || minutes === 0) && t('units.hours', { hours }), minutes > 0 && t('units.minutes', { minutes })];
+	const parts = [
+		(hours > 0 || minutes === 0) && t('units.hours', { hours }),
+		minutes > 0 && t('units.minutes', { minutes }),
+	];
 	return parts.filter(Boolean).join(' ');
 }
 
@@ -44,7 +47,12 @@ export function chartOf(text, metric, points, goals, nameOfSpan) {
 	return {
 		shape,
 		minSpan,
-		series: METRICS[metric].map((name) => ({ values: points.map((point) => point[name]), goal: goals[name] })),
-		label: [text.t(`metrics.${metric}`), ...(spoken.length > 0 ? spoken : [text.t('chart.empty')])].join('. '),
+		series: METRICS[metric].map((name) => ({
+			values: points.map((point) => point[name]),
+			goal: goals[name],
+		})),
+		label: [text.t(`metrics.${metric}`), ...(spoken.length > 0 ? spoken : [text.t('chart.empty')])].join(
+			'. ',
+		),
 	};
 }

@@ -20,7 +20,13 @@ export function ScreeningRow({ person, screening, detail }) {
 	const { id, status, year, dueDate } = screening;
 	const title = local(screening.title);
 	const book = (
-		<Button size="small" variant="secondary" label={t('screenings.book')} aria-label={t('screenings.bookThis', { title })} onPress={() => setBooking(true)} />
+		<Button
+			size="small"
+			variant="secondary"
+			label={t('screenings.book')}
+			aria-label={t('screenings.bookThis', { title })}
+			onPress={() => setBooking(true)}
+		/>
 	);
 	return (
 		<>

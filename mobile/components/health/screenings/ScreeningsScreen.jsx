@@ -18,7 +18,10 @@ function DoneMark({ person, screening }) {
 
 	function save(done) {
 		setAsking(false);
-		mark.mutate({ personId: person.id, screeningId: screening.id, done }, { onError: (error) => toast.error(error) });
+		mark.mutate(
+			{ personId: person.id, screeningId: screening.id, done },
+			{ onError: (error) => toast.error(error) },
+		);
 	}
 
 	return (
@@ -59,7 +62,12 @@ function PersonScreenings({ person }) {
 			{later.length > 0 && (
 				<Widget title={t('screenings.ahead')}>
 					{later.map((screening) => (
-						<ScreeningRow key={screening.id} person={person} screening={screening} detail={ruleOf(screening)} />
+						<ScreeningRow
+							key={screening.id}
+							person={person}
+							screening={screening}
+							detail={ruleOf(screening)}
+						/>
 					))}
 				</Widget>
 			)}
@@ -83,7 +91,11 @@ export function ScreeningsScreen() {
 			<QueryView query={query}>
 				{(people) => (
 					<>
-						<PersonChips people={people} value={person.id} onChange={(id) => router.setParams({ personId: id })} />
+						<PersonChips
+							people={people}
+							value={person.id}
+							onChange={(id) => router.setParams({ personId: id })}
+						/>
 						<PersonScreenings key={person.id} person={person} />
 					</>
 				)}

@@ -19,9 +19,18 @@ export function ScreeningsWidget() {
 	return (
 		<QueryView query={useScreenings()} skeleton={<Skeleton cards={1} rows={2} />}>
 			{(people) => (
-				<Widget title={t('screenings.short')} aside={t('screenings.guidance')} link={{ label: t('screenings.all'), href: '/health/screenings' }}>
+				<Widget
+					title={t('screenings.short')}
+					aside={t('screenings.guidance')}
+					link={{ label: t('screenings.all'), href: '/health/screenings' }}
+				>
 					{mostPressing(people).map(({ person, screening }) => (
-						<ScreeningRow key={`${person.id}/${screening.id}`} person={person} screening={screening} detail={person.relation !== 'self' && person.name} />
+						<ScreeningRow
+							key={`${person.id}/${screening.id}`}
+							person={person}
+							screening={screening}
+							detail={person.relation !== 'self' && person.name}
+						/>
 					))}
 				</Widget>
 			)}
