@@ -16,7 +16,7 @@ test('acceptance check 7: consent, the working, two reports, what changed, a PDF
 	await expect(app.screen.getByText('Diagnosis report')).toBeVisible();
 	await app.tap('Back');
 
-	await app.tap(/Add your other insurers/);
+	await app.open('/coverage?connect=1');
 	await app.check();
 	await app.tap('Agree and fetch');
 	await expect(page.getByText('Your policies are up to date')).toBeVisible();

@@ -1,9 +1,9 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Eye from 'lucide-react-native/icons/eye';
 import Files from 'lucide-react-native/icons/files';
 import Target from 'lucide-react-native/icons/target';
 import Trash from 'lucide-react-native/icons/trash-2';
-import { useState } from 'react';
 import { useGiveConsent, useWithdrawConsent } from '@/api/consents';
 import { forgetDiagnoses } from '@/api/diagnoses';
 import { Banner, Button, Card, Fact, Row, Text, toast, Widget } from '@/components/ui';
@@ -57,18 +57,15 @@ export function ConsentSheet({ renew = [], onClose }) {
 	);
 }
 
+/** A link with `?connect=1` opens the sheet at once. */
 export function ConsentInvitation() {
 	const { t } = useWords();
-	const [open, setOpen] = useState(false);
+	const { connect } = useLocalSearchParams();
+	const open = () => router.setParams({ connect: '1' });
 	return (
 		<>
-			<Banner
-				icon={Files}
-				title={t('consent.invite')}
-				message={t('consent.inviteText')}
-				onPress={() => setOpen(true)}
-			/>
-			{open && <ConsentSheet onClose={() => setOpen(false)} />}
+			<Banner icon={Files} title={t('consent.invite')} message={t('consent.inviteText')} onPress={open} />
+			{connect ? <ConsentSheet onClose={() => router.setParams({ connect: undefined })} /> : null}
 		</>
 	);
 }

@@ -1,6 +1,5 @@
 export { CategoryScreen } from './CategoryScreen';
 export { CompareScreen } from './CompareScreen';
-export { ConsentSheet } from './Consent';
 export { CoverageScreen } from './CoverageScreen';
 export { EstimateScreen } from './EstimateScreen';
 export { FamilyScreen } from './FamilyScreen';
