@@ -51,6 +51,11 @@ test('acceptance check 7: consent, the working, two reports, what changed, a PDF
 	await app.tap('Save or share');
 	expect((await download).suggestedFilename()).toMatch(/^coverage-report-.*\.pdf$/);
 
+	await app.open('/coverage');
+	await app.tap(/Medical expenses are insured twice/);
+	await app.tap('Talk to an expert');
+	await expect(page).toHaveURL(/consultations\/new\?diagnosisId=[\w-]{36}&finding=duplicateIndemnity/);
+
 	await app.open('/coverage/policies');
 	await app.tap('Withdraw consent');
 	await app.tap('Withdraw and delete');

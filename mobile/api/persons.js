@@ -3,7 +3,7 @@ import { getJson } from './client';
 import { useAction } from './useAction';
 
 export const personsKey = ['persons'];
-const refreshes = ['persons', 'coverage'];
+const refreshes = ['persons', 'coverage', 'health'];
 
 /** `data.items` holds the customer, then their family. */
 export const usePersons = () =>

@@ -58,7 +58,7 @@ function refuseRepeat(family, { id, name, birthDate }) {
 
 export function personRoutes(app, ctx) {
 	const body = familyMemberSchema(ctx.today);
-	const announce = (tx, userId) => announceChange(ctx, tx, userId, ['persons', 'coverage']);
+	const announce = (tx, userId) => announceChange(ctx, tx, userId, ['persons', 'coverage', 'health']);
 
 	app.get('/persons', { schema: { summary: 'The customer and their family' } }, async ({ userId }) =>
 		wholeList(await listFamily(ctx.db, userId)),

@@ -38,7 +38,7 @@ export function ShareBar({ share, tone }) {
 				>
 					<BarChart
 						data={[
-							{ value: Math.max(share * length, THICKNESS / 2), frontColor: colours[TONES[tone].colour] },
+							{ value: Math.max(share * length, THICKNESS / 2), frontColor: colours[TONES[tone].fillColour] },
 						]}
 						maxValue={length}
 						height={length}

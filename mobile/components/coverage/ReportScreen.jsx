@@ -5,6 +5,7 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useDiagnoses, useDiagnosis } from '@/api/diagnoses';
+import ReportAdvice from '@/components/consultation/ReportAdvice';
 import { EmptyState, Fact, IconButton, QueryView, Row, Screen, Text, Widget } from '@/components/ui';
 import { Sheet } from '@/components/ui/Sheet';
 import { CategoryWorking } from './CategoryWorking';
@@ -50,6 +51,7 @@ function Report({ report, onPdf }) {
 				{`${report.personName} · ${format.dateTime(report.createdAt)}`}
 			</Text>
 			<Verdict report={report} />
+			<ReportAdvice diagnosisId={report.id} />
 			<Widget title={t('ifIll')} aside={format.date(report.asOf)}>
 				<CoverageBars
 					perCategory={report.perCategory}
