@@ -3,9 +3,9 @@ import { namedBenefits, payingLines, theirLines } from '@insurance-claims/domain
 import { describeStanding, describeTarget, describeTerm } from '@insurance-claims/domain/coverage/wording';
 import { View } from 'react-native';
 import { Banner, EmptyState, Text, Widget } from '@/components/ui';
+import { STANDING_TONES } from '@/constants/tones';
 import { CoverByAge } from './CoverByAge';
 import { LineRow } from './LineRow';
-import { STANDING_TONES } from './looks';
 import { useWords } from './useWords';
 
 const byAmount = (a, b) => b.amount - a.amount;

@@ -3,7 +3,7 @@ import { describeStanding } from '@insurance-claims/domain/coverage/wording';
 import { View } from 'react-native';
 import { ShareBar } from '@/components/charts/ShareBar';
 import { Text, Touchable } from '@/components/ui';
-import { STANDING_TONES } from './looks';
+import { STANDING_TONES } from '@/constants/tones';
 import { useWords } from './useWords';
 
 /** One category against its own target. With `href` or `onPress` it opens the working. */

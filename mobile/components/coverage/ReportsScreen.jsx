@@ -4,7 +4,7 @@ import FileClock from 'lucide-react-native/icons/file-clock';
 import { useDiagnoses } from '@/api/diagnoses';
 import { Row, Screen, Segments } from '@/components/ui';
 import { PagedList } from '@/components/ui/PagedList';
-import { STANDING_TONES } from './looks';
+import { STANDING_TONES } from '@/constants/tones';
 import { useWords } from './useWords';
 
 export function ReportsScreen() {

@@ -9,8 +9,6 @@ import UserSearch from 'lucide-react-native/icons/user-search';
 import Wallet from 'lucide-react-native/icons/wallet';
 import { CONTRACT_STATUS_TONES } from '@/constants/tones';
 
-export const STANDING_TONES = { enough: 'success', short: 'warning', none: 'danger' };
-
 export const POLICY_TONES = { ...CONTRACT_STATUS_TONES, matured: 'muted' };
 
 export const FINDING_LOOKS = {
