@@ -14,16 +14,32 @@ function addChange(changes, moment, change) {
 	if (change !== 0 && moment !== NEVER) changes.set(moment, (changes.get(moment) ?? 0) + change);
 }
 
-/** Highest first, less any line that a live and higher one outlasts. */
-function contenders(alternatives) {
-	let coveredUntil = '';
-	return alternatives
-		.sort((a, b) => b.amount - a.amount)
-		.filter((line) => {
-			if (lastDay(line) <= coveredUntil) return false;
-			if (line.live) coveredUntil = lastDay(line);
-			return true;
-		});
+/**
+ * The highest amount in force from each moment to the next. Lines claim their stretches highest first, and
+ * `nextFree` skips what is taken, so that thousands of alternatives do not take quadratic time.
+ */
+function highestFrom(moments, alternatives) {
+	const indexOf = new Map(moments.map((moment, index) => [moment, index]));
+	const nextFree = moments.map((_, index) => index);
+	const highest = moments.map(() => 0);
+
+	function firstFree(from) {
+		let at = from;
+		while (nextFree[at] !== at) {
+			nextFree[at] = nextFree[nextFree[at]];
+			at = nextFree[at];
+		}
+		return at;
+	}
+
+	for (const line of alternatives.sort((a, b) => b.amount - a.amount)) {
+		const end = indexOf.get(endOf(line));
+		for (let at = firstFree(indexOf.get(startOf(line))); at < end; at = firstFree(at)) {
+			highest[at] = line.amount;
+			nextFree[at] = at + 1;
+		}
+	}
+	return highest;
 }
 
 function addAlternatives(changes, alternatives) {
@@ -33,13 +49,9 @@ function addAlternatives(changes, alternatives) {
 		addChange(changes, endOf(line), -line.amount);
 		return;
 	}
-	const spans = contenders(alternatives).map((line) => [startOf(line), endOf(line), line.amount]);
-	let held = 0;
-	for (const moment of spans.flatMap(([start, end]) => [start, end]).sort()) {
-		const highest = spans.find(([start, end]) => start <= moment && moment < end)?.[2] ?? 0;
-		addChange(changes, moment, highest - held);
-		held = highest;
-	}
+	const moments = [...new Set([...alternatives.map(startOf), ...alternatives.map(endOf)])].sort();
+	const highest = highestFrom(moments, alternatives);
+	moments.forEach((moment, at) => addChange(changes, moment, highest[at] - (highest[at - 1] ?? 0)));
 }
 
 function stepsOf(changes, { birthDate, age }, asOf) {
