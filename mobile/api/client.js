@@ -70,6 +70,8 @@ const isOrphan = ({ anonymous, owner }) => !anonymous && owner !== credentials()
 api.interceptors.request.use(async (config) => {
 	config.baseURL = apiUrl();
 	if (config.data instanceof FormData) config.timeout = UPLOAD_TIMEOUT_MS;
+	// Without a body, axios would label a POST as a form, which the server refuses.
+	if (['post', 'put', 'patch'].includes(config.method)) config.data ??= {};
 	if (config.anonymous) return config;
 	config.owner ??= credentials().calls;
 	if (isOrphan(config)) throw sessionEnded();

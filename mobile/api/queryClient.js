@@ -1,11 +1,15 @@
 import { DAY_MS } from '@insurance-claims/domain/dates';
-import { QueryClient, dehydrate, hydrate } from '@tanstack/react-query';
+import { QueryClient, dehydrate, hydrate, onlineManager } from '@tanstack/react-query';
 
 const CACHE_NAME = 'queries';
 const SAVE_DELAY_MS = 250;
 const KEPT_FOR_MS = 30 * DAY_MS;
 // Android reads at most 2 MB from one AsyncStorage value, and Hangul takes four stored bytes a character.
 const MAX_CHARACTERS = 450_000;
+
+// A dropped connection or a server fault may be a blip. A time-out has kept the user waiting long enough.
+const isWorthRetrying = ({ code, status }) =>
+	status >= 500 || (code === 'network' && onlineManager.isOnline());
 
 export const queryClient = new QueryClient({
 	defaultOptions: {
@@ -15,7 +19,7 @@ export const queryClient = new QueryClient({
 			refetchOnReconnect: true,
 			staleTime: 30_000,
 			gcTime: Infinity,
-			retry: (failures, error) => failures === 0 && error.status >= 500,
+			retry: (failures, error) => failures === 0 && isWorthRetrying(error),
 		},
 		mutations: { networkMode: 'always', gcTime: 0 },
 	},

@@ -1,5 +1,6 @@
 import ChatOutbox from '@/components/chat/ChatOutbox';
 import ClaimDraftSync from '@/components/claims/ClaimDraftSync';
+import { ContractsKeeper } from '@/components/contracts/ContractsKeeper';
 import MenuUsageRecorder from '@/components/home/MenuUsageRecorder';
 import PushListener from '@/components/notifications/PushListener';
 import { LargeTextSync } from './LargeTextSync';
@@ -12,6 +13,7 @@ export function Workers() {
 			<ClaimDraftSync />
 			<ChatOutbox />
 			<PushListener />
+			<ContractsKeeper />
 			<MenuUsageRecorder />
 			<LargeTextSync />
 			<StorageWarning />

@@ -1,11 +1,13 @@
+import Bugsnag from '@bugsnag/expo';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { AxiosError, getAdapter } from 'axios';
 import { Buffer } from 'node:buffer';
 import { AppState } from 'react-native';
 import { api, getJson } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { sendOnce } from '@/api/useAction';
+import { startCrashReports } from '@/device/crashReports';
 import { credentials } from '@/lib/session/credentials';
 import { signInWithPassword, signOut } from '@/lib/session/lifecycle';
 import { session } from '@/lib/session/state';
@@ -44,10 +46,16 @@ function moveClock(milliseconds) {
 	Date.now = () => before() + milliseconds;
 }
 
+/** The clock stands still meanwhile, so that a slow machine adds nothing to the time away. */
 function leaveFor(milliseconds) {
+	const [running, leftAt] = [Date.now, Date.now()];
+	Date.now = () => leftAt;
+	fireEvent(screen.getAllByRole('heading')[0], 'touchStart');
 	setAppState('background');
-	moveClock(milliseconds);
+	Date.now = () => leftAt + milliseconds;
 	setAppState('active');
+	Date.now = running;
+	moveClock(milliseconds);
 }
 
 /** Stands in the network: `meddle(config, send)` may hold back or lose a real reply. Returns the calls made. */
@@ -293,6 +301,27 @@ test('nothing readable is stored; an offline sign-out warns, wipes, and revokes 
 	await restartApp();
 	server.goOnline();
 	await waitFor(() => expect(asBefore()).rejects.toThrow(/session_ended/));
+});
+
+test('a crash report carries no marker, whether from a failed call or from what the code was handling', async () => {
+	await openProfile();
+	const failure = await api
+		.post('/bank-accounts', { bank: 'MARKERBANK', number: '7351928465012' })
+		.catch((error) => error);
+	expect(failure.status).toBe(400);
+	startCrashReports('a-key');
+	const event = {
+		errors: [{ errorClass: 'TypeError', errorMessage: 'MARKERNAME has C73.9' }],
+		originalError: failure,
+		context: '/search?q=MARKER',
+		breadcrumbs: [{ message: 'MARKER' }],
+		request: { url: 'MARKER' },
+		device: {},
+		setUser() {},
+	};
+	Bugsnag.start.mock.lastCall[0].onError(event);
+	expect(JSON.stringify(event)).toContain('TypeError');
+	expect(JSON.stringify(event)).not.toMatch(/MARKER|C73|7351928465012|Bearer/);
 });
 
 test('five wrong passwords count down to a lock, and a reset gets the customer in', async () => {

@@ -12,6 +12,7 @@ import { isOpen, session } from './state';
 
 const CHECK_EVERY_MS = 1000;
 const REPORT_EVERY_MS = 30_000;
+const REVOKE_EVERY_MS = 5000;
 
 let reported = { inputAt: 0, at: 0 };
 
@@ -72,15 +73,15 @@ async function followOtherTab() {
 /** Runs the idle time-out, and tells the server of input and of ended sessions. Returns its stop function. */
 export function watchIdle() {
 	reported = { inputAt: 0, at: Date.now() };
-	const timer = setInterval(check, CHECK_EVERY_MS);
+	const timers = [setInterval(check, CHECK_EVERY_MS), setInterval(sendRevocations, REVOKE_EVERY_MS)];
 	const appState = AppState.addEventListener('change', followAppState);
 	const stops = [
 		watchOtherTabs(RECORD_KEY, followOtherTab),
 		session.subscribe(sendRevocations),
-		reachability.subscribe(({ online }) => online && sendRevocations()),
+		reachability.subscribe(sendRevocations),
 	];
 	return () => {
-		clearInterval(timer);
+		timers.forEach(clearInterval);
 		appState.remove();
 		stops.forEach((stop) => stop());
 	};

@@ -1,12 +1,13 @@
 import { api } from '@/api/client';
 import { isUnanswered } from '@/api/errors';
+import { reachability } from '@/api/reachability';
 import { record, updateRecord } from './record';
 
 let sending = false;
 
 /** Tells the server of sessions and biometric tokens that ended here. What it cannot tell waits for the next call. */
 export async function sendRevocations() {
-	if (sending) return;
+	if (sending || !reachability.get().online) return;
 	sending = true;
 	while (record().unrevoked.length > 0) {
 		const [ending] = record().unrevoked;
