@@ -109,10 +109,13 @@ test("another customer's record answers 404, in a path and in a body", async () 
 	}
 
 	const lists = having('customer').filter(({ method, namesRecord }) => method === 'get' && !namesRecord);
-	const private_ = new RegExp(
+	const ownersData = new RegExp(
 		[MARKERS.text, owner.userId, ...Object.values(records).filter((id) => id?.length === 36)].join('|'),
 	);
-	assert.deepEqual(await exceptions(lists, stranger, ({ body }) => !private_.test(JSON.stringify(body))), []);
+	assert.deepEqual(
+		await exceptions(lists, stranger, ({ body }) => !ownersData.test(JSON.stringify(body))),
+		[],
+	);
 });
 
 test('the owner reaches each of those records with the same request', async () => {
@@ -120,7 +123,17 @@ test('the owner reaches each of those records with the same request', async () =
 		method === 'delete' ? 100 - path.length : Number(/cancel|withdraw|submit/.test(path));
 	const inOrder = ownedOperations.toSorted((a, b) => ends(a) - ends(b));
 	const isReached = ({ status }) => status < 500 && ![400, 401, 404].includes(status);
-	assert.deepEqual(await exceptions(inOrder, owner, isReached), []);
+	const needsPerson = ({ idFields }) => idFields.includes('personId');
+	const fields = { personId: records['/persons'] };
+	assert.deepEqual(await exceptions(inOrder.filter(needsPerson), owner, isReached, { fields }), []);
+	assert.deepEqual(
+		await exceptions(
+			inOrder.filter((operation) => !needsPerson(operation)),
+			owner,
+			isReached,
+		),
+		[],
+	);
 });
 
 test('money calls need a password entered within five minutes', async () => {

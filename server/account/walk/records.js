@@ -1,4 +1,5 @@
 import { bookConsultation } from '../../consultation/testing.js';
+import { notify } from '../../notifications/notify.js';
 import { MARKERS, photoForm } from './requests.js';
 
 /**
@@ -42,6 +43,13 @@ export async function plantRecords(server, owner) {
 		consent: true,
 		answers: { topic: 'symptom', concern: text, contactTime: 'morning' },
 	});
+	const programme = await post('/health-applications', { serviceId: 'digital-programme', consent: true });
+	await notify(server.ctx, server.db, owner.userId, {
+		kind: 'service',
+		area: 'account',
+		event: 'planted',
+		link: '/',
+	});
 	await post('/certificates', { type: 'subscription', contractId: contract.id, delivery: 'view' });
 	await post('/me/devices', { name: text });
 	await (await server.connect(owner)).emitWithAck('message:send', { clientId: 'marked', text });
@@ -55,12 +63,13 @@ export async function plantRecords(server, owner) {
 		'/media': mediaId,
 		'/external-policies': policy.id,
 		'/coverage/profiles': person.id,
-		'/coverage/corrections': (await get(`/contracts/${contract.id}`)).coverages[0].id,
+		'/coverage/corrections': diagnosis.lines[0].id,
 		'/diagnoses': diagnosis.id,
 		'/consult-requests': consultation.id,
 		'/report-shares': consultation.shareId,
 		'/chat/threads': (await get('/chat/thread')).id,
 		'/health-applications': application.id,
+		'/health-programmes': programme.id,
 		'/health-screenings': person.id,
 		'/health-screenings/{personId}': 'general',
 	};

@@ -32,34 +32,28 @@ const photo = await sharp({ create: { width: 64, height: 64, channels: 3, backgr
 
 export const photoForm = () => uploadForm(photo, { kind: 'receipt' });
 
-const branchOf = (schema) => (schema.anyOf ?? schema.oneOf)?.[0] ?? schema;
+const branchOf = (schema) => (schema.anyOf ?? schema.oneOf)?.map(branchOf)[0] ?? schema;
 
-export const isId = (schema) => branchOf(schema).format === 'uuid';
+const isId = (schema) => branchOf(schema).format === 'uuid';
 
-function exampleOf(schema, name = '') {
-	const {
-		type,
-		format,
-		enum: choices,
-		const: only,
-		items,
-		minItems = 1,
-		minimum,
-		required,
-	} = branchOf(schema);
-	if (choices || only !== undefined) return only ?? choices[0];
+const isText = (schema) => branchOf(schema).type === 'string' && !branchOf(schema).format;
+
+/** An object gets what it requires, and every text, since texts are what a log could leak. */
+function exampleOf(anySchema, name = '') {
+	const schema = branchOf(anySchema);
+	if (schema.enum || 'const' in schema) return schema.const ?? schema.enum[0];
 	if (name in EXAMPLES) return EXAMPLES[name];
-	if (type === 'object') {
-		const fields = Object.entries(branchOf(schema).properties ?? {});
-		const sent = fields.filter(([field, inner]) => required?.includes(field) || !isId(inner));
+	if (schema.type === 'object') {
+		const fields = Object.entries(schema.properties ?? {});
+		const sent = fields.filter(([field, inner]) => schema.required?.includes(field) || isText(inner));
 		return Object.fromEntries(sent.map(([field, inner]) => [field, exampleOf(inner, field)]));
 	}
-	if (type === 'array') return Array.from({ length: minItems }, () => exampleOf(items, name));
-	if (type === 'integer') return Math.max(minimum ?? 1, 1);
-	if (format === 'uuid') return randomUUID();
-	if (format === 'date-time') return '2027-01-12T02:00:00.000Z';
-	if (/date$|On$/i.test(name)) return '2027-01-05';
-	return { number: 10_000, boolean: true }[type] ?? MARKERS.text;
+	if (schema.type === 'array') return Array(schema.minItems ?? 1).fill(exampleOf(schema.items, name));
+	if (schema.type === 'integer') return Math.max(schema.minimum ?? 1, 1);
+	if (schema.format === 'uuid') return randomUUID();
+	if (schema.format === 'date-time') return '2027-01-12T02:00:00.000Z';
+	if (/[dD]ate$|On$/.test(name)) return '2027-01-05';
+	return { number: 10_000, boolean: true }[schema.type] ?? MARKERS.text;
 }
 
 /** Every operation of an OpenAPI document, with a well-formed request for it. */
