@@ -24,11 +24,20 @@ for (const { path } of recordOperations) {
 	records[collection] ??= (await owner.get(collection)).body.items?.[0]?.id;
 }
 
+const ids = {
+	contractId: records['/contracts'],
+	bankAccountId: records['/bank-accounts'],
+	personId: records['/persons'],
+	insuredId: records['/persons'],
+	diagnosisId: records['/diagnoses'],
+	sourceClaimId: records['/claims'],
+};
+
 /** The operations whose reply to this client is not the expected one, as lines for a failure to show. */
 async function exceptions(chosen, client, isExpected, options) {
 	const lines = [];
 	for (const operation of chosen) {
-		const reply = await operation.send(client, { records, ...options });
+		const reply = await operation.send(client, { records, ids, ...options });
 		if (!isExpected(reply)) lines.push(`${operation.name}: ${reply.status} ${reply.body.message ?? ''}`);
 	}
 	return lines;
@@ -86,23 +95,18 @@ const ownedOperations = recordOperations.filter(
 test("another customer's record answers 404, in a path and in a body", async () => {
 	const stranger = await server.signIn('senior');
 	await stranger.ok.post('/consents', { purpose: 'healthData' });
-	assert.deepEqual(await exceptions(ownedOperations, stranger, refusedWith(404)), []);
+	const firstOf = async (path) => (await stranger.ok.get(path)).items[0].id;
+	// The stranger's own ids fill the rest of each request, so that the refusal is about the one under test.
+	const ownIds = { bankAccountId: await firstOf('/bank-accounts'), personId: await firstOf('/persons') };
+	assert.deepEqual(await exceptions(ownedOperations, stranger, refusedWith(404), { ids: ownIds }), []);
 
-	const own = { '/contracts': (await stranger.ok.get('/contracts')).items[0].id };
-	const theirs = {
-		contractId: records['/contracts'],
-		bankAccountId: records['/bank-accounts'],
-		personId: records['/persons'],
-		insuredId: records['/persons'],
-		diagnosisId: records['/diagnoses'],
-		sourceClaimId: records['/claims'],
-	};
+	const own = { '/contracts': await firstOf('/contracts') };
 	// A filter may answer with an empty list.
 	const isRefused = ({ status, body }) => [404, 422].includes(status) || body.items?.length === 0;
-	for (const [field, id] of Object.entries(theirs)) {
+	for (const [field, id] of Object.entries(ids)) {
 		const naming = having('customer').filter(({ idFields }) => idFields.includes(field));
 		assert.deepEqual(
-			await exceptions(naming, stranger, isRefused, { records: own, fields: { [field]: id } }),
+			await exceptions(naming, stranger, isRefused, { records: own, ids: ownIds, fields: { [field]: id } }),
 			[],
 			field,
 		);
@@ -123,17 +127,7 @@ test('the owner reaches each of those records with the same request', async () =
 		method === 'delete' ? 100 - path.length : Number(/cancel|withdraw|submit/.test(path));
 	const inOrder = ownedOperations.toSorted((a, b) => ends(a) - ends(b));
 	const isReached = ({ status }) => status < 500 && ![400, 401, 404].includes(status);
-	const needsPerson = ({ idFields }) => idFields.includes('personId');
-	const fields = { personId: records['/persons'] };
-	assert.deepEqual(await exceptions(inOrder.filter(needsPerson), owner, isReached, { fields }), []);
-	assert.deepEqual(
-		await exceptions(
-			inOrder.filter((operation) => !needsPerson(operation)),
-			owner,
-			isReached,
-		),
-		[],
-	);
+	assert.deepEqual(await exceptions(inOrder, owner, isReached), []);
 });
 
 test('money calls need a password entered within five minutes', async () => {

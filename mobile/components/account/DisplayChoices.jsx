@@ -1,36 +1,30 @@
 import ALargeSmall from 'lucide-react-native/icons/a-large-small';
+import Languages from 'lucide-react-native/icons/languages';
 import { useTranslation } from 'react-i18next';
-import { Card, ChipGroup, Divider, Toggle } from '@/components/ui';
+import { View } from 'react-native';
+import { Chip } from '@/components/ui';
 import { useDisplay } from '@/hooks/useDisplay';
 import { useFormat } from '@/hooks/useFormat';
 
-// Each in its own language, for whoever cannot read the current one.
-const LANGUAGES = [
-	{ value: 'ko', label: '한국어' },
-	{ value: 'en', label: 'English' },
-];
+// Named in its own language, for whoever cannot read the current one.
+const OTHER_LANGUAGE = { en: { code: 'ko', name: '한국어' }, ko: { code: 'en', name: 'English' } };
 
-/** Someone who cannot read the sign-in screen cannot reach Settings either. */
+/** Comes first on the screen: someone who cannot read the sign-in form cannot reach Settings either. */
 export function DisplayChoices() {
 	const { t } = useTranslation('account');
 	const { largeText, setDisplay } = useDisplay();
-	const { language } = useFormat();
+	const other = OTHER_LANGUAGE[useFormat().language];
 	return (
-		<Card className="py-1">
-			<Toggle
+		<View className="flex-row flex-wrap gap-2">
+			<Chip
+				role="switch"
+				aria-checked={largeText}
+				selected={largeText}
 				icon={ALargeSmall}
 				label={t('signIn.largeText')}
-				value={largeText}
-				onChange={(value) => setDisplay({ largeText: value })}
+				onPress={() => setDisplay({ largeText: !largeText })}
 			/>
-			<Divider />
-			<ChipGroup
-				className="py-3"
-				label={t('signIn.language')}
-				options={LANGUAGES}
-				value={language}
-				onChange={(value) => setDisplay({ language: value })}
-			/>
-		</Card>
+			<Chip icon={Languages} label={other.name} onPress={() => setDisplay({ language: other.code })} />
+		</View>
 	);
 }

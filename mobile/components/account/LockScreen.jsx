@@ -27,6 +27,7 @@ export function LockScreen() {
 	if (resetting) return <ResetPasswordScreen back={() => setResetting(false)} />;
 	return (
 		<Screen title={t('signIn.title')} back={false}>
+			<DisplayChoices />
 			<Welcome icon={LockKeyhole} title={t('lock.headline')} message={t('lock.message')} />
 			<FormError error={unlock.error && withLockEnd(unlock.error, format)} />
 			{biometrics && (
@@ -42,7 +43,6 @@ export function LockScreen() {
 				<Button variant="link" label={t('reset.link')} onPress={() => setResetting(true)} />
 				<SignOutButton variant="link" />
 			</View>
-			<DisplayChoices />
 		</Screen>
 	);
 }

@@ -10,13 +10,13 @@ export function LoginScreen() {
 	const { t } = useTranslation('account');
 	return (
 		<Screen title={t('signIn.title')} back={false}>
+			<DisplayChoices />
 			<Welcome icon={ShieldCheck} title={t('signIn.headline')} message={t('signIn.message')} />
 			<SignInForm />
 			<View className="gap-1">
 				<Button variant="secondary" label={t('signUp.title')} href="/sign-up" />
 				<Button variant="link" label={t('reset.link')} href="/reset-password" />
 			</View>
-			<DisplayChoices />
 		</Screen>
 	);
 }

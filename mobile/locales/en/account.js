@@ -16,7 +16,6 @@ export default {
 		message: 'Check your policies, make a claim and get help with your health.',
 		submit: 'Sign in',
 		largeText: 'Large text',
-		language: 'Language',
 	},
 	lock: {
 		headline: 'Locked for your safety',
@@ -31,7 +30,7 @@ export default {
 	},
 	code: {
 		label: 'Verification code',
-		sentTo: 'Enter the 6-digit code that we sent to {{mobile}}.',
+		sentTo: 'We texted {{mobile}}. Enter the 6-digit code from that message.',
 		timeLeft: '{{time}} left',
 		resend: 'Send a new code',
 		edit: 'Change my details',

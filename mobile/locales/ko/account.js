@@ -16,7 +16,6 @@ export default {
 		message: '보장 확인부터 보험금 청구, 건강 관리까지 한곳에서 이용하세요.',
 		submit: '로그인',
 		largeText: '큰 글씨',
-		language: '언어',
 	},
 	lock: {
 		headline: '안전을 위해 잠겼습니다',

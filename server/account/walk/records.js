@@ -7,7 +7,7 @@ import { MARKERS, photoForm } from './requests.js';
  * comes before the id in a route. A kind that has a list route needs no entry: the walk takes its first item.
  */
 export async function plantRecords(server, owner) {
-	const { get, post } = owner.ok;
+	const { get, post, put } = owner.ok;
 	const { text } = MARKERS;
 	const contract = (await get('/contracts')).items.find(({ loanAvailable }) => loanAvailable > 0);
 	const bankAccount = await post('/bank-accounts', { bank: '국민은행', number: MARKERS.account });
@@ -50,6 +50,7 @@ export async function plantRecords(server, owner) {
 		event: 'planted',
 		link: '/',
 	});
+	await put(`/health-programmes/${programme.id}/readings/2027-01-06`, { steps: 3000 });
 	await post('/certificates', { type: 'subscription', contractId: contract.id, delivery: 'view' });
 	await post('/me/devices', { name: text });
 	await (await server.connect(owner)).emitWithAck('message:send', { clientId: 'marked', text });
@@ -70,6 +71,7 @@ export async function plantRecords(server, owner) {
 		'/chat/threads': (await get('/chat/thread')).id,
 		'/health-applications': application.id,
 		'/health-programmes': programme.id,
+		'/health-programmes/{id}/readings': '2027-01-06',
 		'/health-screenings': person.id,
 		'/health-screenings/{personId}': 'general',
 	};

@@ -26,6 +26,14 @@ const EXAMPLES = {
 	year: 2026,
 };
 
+/** Bodies that a JSON schema does not describe well enough to be made up. */
+const BODIES = {
+	'PUT /health-applications/{id}': {
+		answers: { topic: 'symptom', concern: MARKERS.text, contactTime: 'morning' },
+	},
+	'PUT /health-programmes/{id}/readings/{date}': { steps: 4000 },
+};
+
 const photo = await sharp({ create: { width: 64, height: 64, channels: 3, background: '#888' } })
 	.jpeg()
 	.toBuffer();
@@ -63,8 +71,9 @@ export function listOperations(document) {
 			const bodySchema = spec.requestBody?.content['application/json'].schema;
 			const parameters = (place) => spec.parameters?.filter((parameter) => parameter.in === place) ?? [];
 			const query = parameters('query');
+			const title = `${method.toUpperCase()} ${path}`;
 			return {
-				name: `${method.toUpperCase()} ${path}`,
+				name: title,
 				path,
 				method,
 				access: spec['x-access'],
@@ -79,20 +88,25 @@ export function listOperations(document) {
 					.filter(([, schema]) => isId(schema))
 					.map(([field]) => field),
 
-				/** `records` gives the value that follows each collection's path; `fields` go in the body or query. */
-				send(client, { records = {}, fields } = {}) {
+				/**
+				 * `records` gives the value that follows each collection's path, `ids` those that a body requires,
+				 * and `fields` go in the body or the query regardless.
+				 */
+				send(client, { records = {}, ids = {}, fields } = {}) {
 					const url = path.replace(/\/\{(\w+)\}/g, (_match, name, at) => {
 						const { schema } = parameters('path').find((parameter) => parameter.name === name);
-						const known = records[path.slice(0, at).replace(/^\/staff/, '')];
-						return `/${encodeURIComponent(known ?? exampleOf(schema, name))}`;
+						const value = records[path.slice(0, at).replace(/^\/staff/, '')];
+						return `/${encodeURIComponent(value ?? exampleOf(schema, name))}`;
 					});
 					const asked = query.filter(({ name, required }) => required || name === 'q');
 					const search = new URLSearchParams({
 						...Object.fromEntries(asked.map(({ name, schema }) => [name, exampleOf(schema, name)])),
 						...(!bodySchema && fields),
 					});
+					const requiredIds = Object.entries(ids).filter(([field]) => bodySchema?.required?.includes(field));
+					const known = { ...BODIES[title], ...Object.fromEntries(requiredIds), ...fields };
 					const isUpload = method === 'post' && path.endsWith('/documents');
-					const body = isUpload ? photoForm() : bodySchema && { ...exampleOf(bodySchema), ...fields };
+					const body = isUpload ? photoForm() : bodySchema && { ...exampleOf(bodySchema), ...known };
 					return client.call(method.toUpperCase(), `${url}?${search}`, body);
 				},
 			};
