@@ -7,6 +7,7 @@ import { IconButton, QueryView, Screen, Skeleton, Widget } from '@/components/ui
 import { ApplicationRow } from './applications/ApplicationRow';
 import { ServicesWidget } from './catalogue/ServicesWidget';
 import { ConsentCard } from './HealthConsent';
+import { InvitationWidget } from './programme/InvitationWidget';
 import { WeekWidget } from './programme/WeekWidget';
 import { ScreeningsWidget } from './screenings/ScreeningsWidget';
 import { useHealthText } from './useHealthText';
@@ -53,7 +54,11 @@ export function HealthScreen() {
 				{({ services, applications, programmes }) => (
 					<>
 						<OpenApplications applications={applications} />
-						{programmes.length > 0 && <WeekWidget programme={programmes[0]} />}
+						{programmes.length > 0 ? (
+							<WeekWidget programme={programmes[0]} />
+						) : (
+							<InvitationWidget services={services} />
+						)}
 						<ServicesWidget services={services} programme={programmes[0]} />
 						<ScreeningsWidget />
 						<ConsentCard />

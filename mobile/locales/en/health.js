@@ -132,7 +132,7 @@ export default {
 	},
 	appointment: {
 		title: 'Appointment',
-		reminders: 'Reminders come a day and two hours before',
+		reminders: 'We remind you the day before and on the day',
 		addToCalendar: 'Add to calendar',
 	},
 	timeline: {
@@ -150,6 +150,9 @@ export default {
 		open: 'Open the programme',
 		seeProgress: 'See your progress',
 		stepsThisWeek: 'Steps this week',
+		invitation: 'A minute a day for your health',
+		invitationHint: 'Enter what you measured, and watch it change against your goals.',
+		start: 'Start checking in',
 		notJoined: 'Join the programme to use this',
 		about: 'About the programme',
 		aboutHint: 'Questions, and joining for family',

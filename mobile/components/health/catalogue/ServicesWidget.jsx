@@ -4,10 +4,11 @@ import { useHasDraft } from '../form/drafts';
 import { programmePath, servicePath } from '../paths';
 import { dotted, useHealthText } from '../useHealthText';
 import { serviceIcon } from './icons';
+import { canApply } from './standing';
 
 function ServiceRow({ service, programme }) {
 	const { t, local } = useHealthText();
-	const hasDraft = useHasDraft(service.id);
+	const hasDraft = useHasDraft(service.id) && service.people.some(canApply);
 	const row = { icon: serviceIcon(service.icon), title: local(service.content.title) };
 	if (programme && service.id === PROGRAMME_ID) {
 		const streak = programme.streak > 1 && t('programme.streak', { count: programme.streak });

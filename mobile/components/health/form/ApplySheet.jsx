@@ -32,6 +32,13 @@ import { firstAnswers, formSchema } from './values';
 
 const applicant = { personId: idField, consent: z.literal(true, 'health_consent_needed') };
 
+/** A consent ticked for one person does not carry over to another. */
+function choosePerson({ getValues, setValue }, id) {
+	if (getValues('personId') === id) return;
+	setValue('personId', id);
+	setValue('consent', false);
+}
+
 function useApplicationForm(service, preset) {
 	const { format } = useHealthText();
 	const [defaults] = useState({
@@ -45,11 +52,11 @@ function useApplicationForm(service, preset) {
 
 	// What the customer has just tapped, such as a hospital, wins over an older draft.
 	const [tapped] = useState(preset);
-	const { setValue } = form;
+	const { getValues, setValue } = form;
 	useEffect(() => {
-		if (tapped.personId) setValue('personId', tapped.personId);
+		if (tapped.personId) choosePerson({ getValues, setValue }, tapped.personId);
 		for (const [name, value] of Object.entries(tapped.answers ?? {})) setValue(`answers.${name}`, value);
-	}, [tapped, setValue]);
+	}, [tapped, getValues, setValue]);
 
 	function clear() {
 		form.reset(defaults);
@@ -73,14 +80,20 @@ function PersonField({ form, service }) {
 	const [adding, setAdding] = useState(false);
 	const options = service.people.map((person) => ({ value: person.id, label: nameOf(person) }));
 
-	async function choose({ id }) {
+	async function chooseAdded({ id }) {
 		await refreshAreas(['health']);
-		form.setValue('personId', id);
+		choosePerson(form, id);
 	}
 
 	return (
 		<View>
-			<ChoiceField form={form} name="personId" label={t('person')} options={options} />
+			<ChoiceField
+				form={form}
+				name="personId"
+				label={t('person')}
+				options={options}
+				onChange={(id) => choosePerson(form, id)}
+			/>
 			{!service.eligibility.selfOnly && (
 				<Button
 					needsServer
@@ -92,7 +105,7 @@ function PersonField({ form, service }) {
 					onPress={() => setAdding(true)}
 				/>
 			)}
-			{adding && <PersonSheet onSaved={choose} onClose={() => setAdding(false)} />}
+			{adding && <PersonSheet onSaved={chooseAdded} onClose={() => setAdding(false)} />}
 		</View>
 	);
 }

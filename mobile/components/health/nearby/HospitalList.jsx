@@ -12,7 +12,7 @@ import { PagedList } from '@/components/ui/PagedList';
 import { call } from '../call';
 import { Emergency } from '../Emergency';
 import { ApplySheet } from '../form/ApplySheet';
-import { dotted, useHealthText } from '../useHealthText';
+import { useHealthText } from '../useHealthText';
 
 const ALL = 'all';
 
@@ -24,12 +24,16 @@ function HospitalCard({ hospital, onBook }) {
 	const { name, kind, address, phone, distanceKm } = hospital;
 	const button = { size: 'small', variant: 'secondary', className: 'max-w-full grow' };
 	return (
-		<Card className="gap-1.5 pt-2.5">
+		<Card className="pt-2.5">
 			<Row
 				title={name}
-				subtitle={dotted(t(`kinds.${kind}`), address)}
+				subtitle={t(`kinds.${kind}`)}
 				trailing={describeDistance(distanceKm)}
+				className="pb-0"
 			/>
+			<Text variant="label" tone="muted" className="mb-2.5">
+				{address}
+			</Text>
 			<View className="flex-row flex-wrap gap-2">
 				{phone && (
 					<Button

@@ -48,6 +48,11 @@ function axisLabels(points, format) {
 	);
 }
 
+const describePeriod = ({ from, to, points }, format) =>
+	[from, to]
+		.map((date) => (isMonth(points[0]) ? format.month(date.slice(0, 7)) : format.date(date)))
+		.join(' – ');
+
 /** The period's average, or the value of the point that was tapped, above its chart. */
 function Trend({ trend: { points, averages }, metric, goals }) {
 	const text = useHealthText();
@@ -105,8 +110,6 @@ export function TrendWidget({ programme }) {
 	const [metric, range] = [oneOf(METRIC_NAMES, params.metric), oneOf(TREND_RANGES, params.range)];
 	const [back, setBack] = useState(0);
 	const query = useTrend(programme.id, range, back);
-	const nameOf = (date) =>
-		isMonth(query.data.points[0]) ? format.month(date.slice(0, 7)) : format.date(date);
 
 	function chooseRange(chosen) {
 		setBack(0);
@@ -136,7 +139,7 @@ export function TrendWidget({ programme }) {
 							<Spinner />
 						) : (
 							<Text variant="label" tone="muted" className="text-center">
-								{query.data && `${nameOf(query.data.from)} – ${nameOf(query.data.to)}`}
+								{query.data && describePeriod(query.data, format)}
 							</Text>
 						)}
 					</View>

@@ -81,25 +81,23 @@ function PersonScreenings({ person }) {
 	);
 }
 
+function FamilyScreenings({ people }) {
+	const { personId } = useLocalSearchParams();
+	const person = people.find(({ id }) => id === personId) ?? people[0];
+	return (
+		<>
+			<PersonChips people={people} value={person.id} onChange={(id) => router.setParams({ personId: id })} />
+			<PersonScreenings key={person.id} person={person} />
+		</>
+	);
+}
+
 export function ScreeningsScreen() {
 	const { t } = useHealthText();
-	const { personId } = useLocalSearchParams();
 	const query = useScreenings();
-	const person = query.data?.find(({ id }) => id === personId) ?? query.data?.[0];
 	return (
 		<Screen title={t('screenings.title')} onRefresh={query.refetch}>
-			<QueryView query={query}>
-				{(people) => (
-					<>
-						<PersonChips
-							people={people}
-							value={person.id}
-							onChange={(id) => router.setParams({ personId: id })}
-						/>
-						<PersonScreenings key={person.id} person={person} />
-					</>
-				)}
-			</QueryView>
+			<QueryView query={query}>{(people) => <FamilyScreenings people={people} />}</QueryView>
 		</Screen>
 	);
 }
