@@ -41,7 +41,7 @@ function ContractCard({ contract }) {
 			{contract.happyCallState === 'pending' && (
 				<Button
 					className="my-2"
-					label={t('happy-call:start')}
+					label={t('actions.confirm')}
 					variant="secondary"
 					needsServer
 					href={`/happy-call?contractId=${id}`}

@@ -19,9 +19,10 @@ export function TransferRow({ transfer, title, note }) {
 	const { t } = useTranslation('contracts');
 	const format = useFormat();
 	const { state, reason, amount, createdAt } = transfer;
-	const details = [format.date(createdAt), note, accountLabel(transfer, format.language)];
+	const when = [format.date(createdAt), note].filter(Boolean).join(' · ');
+	const details = [when, accountLabel(transfer, format.language)];
 	return (
-		<Row title={title} subtitle={details.filter(Boolean).join(' · ')} trailing={format.won(amount)}>
+		<Row title={title} subtitle={details.filter(Boolean).join('\n')} trailing={format.won(amount)}>
 			{state !== 'done' && (
 				<View className="flex-row flex-wrap items-center gap-2">
 					<Badge label={t(`transfer.${state}`)} tone={LOOKS[state].tone} />

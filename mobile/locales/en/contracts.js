@@ -31,6 +31,7 @@ export default {
 	wholeLife: 'For life',
 	actions: {
 		pay: 'Pay premium',
+		confirm: 'Confirm this contract',
 		change: 'Change payment details',
 		loan: 'Policy loan',
 		claim: 'File a claim',

@@ -2,7 +2,8 @@ export default {
 	title: 'Pay premium',
 	none: 'No contract has premiums to pay',
 	toPay: 'Months to pay',
-	oldestFirst: 'Months are paid in order, so picking one also picks those before it.',
+	oldestFirst:
+		'Months are paid in order, so picking one also picks those before it. An auto debit takes overdue months too.',
 	status: {
 		overdue: 'Overdue since {{date, date}}',
 		due: 'Due {{date, date}}',

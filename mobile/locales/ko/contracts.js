@@ -31,6 +31,7 @@ export default {
 	wholeLife: '종신',
 	actions: {
 		pay: '보험료 납입',
+		confirm: '해피콜로 계약 확인하기',
 		change: '납입 정보 변경',
 		loan: '보험계약대출',
 		claim: '보험금 청구',

@@ -2,7 +2,8 @@ export default {
 	title: '보험료 납입',
 	none: '보험료를 납입할 계약이 없습니다',
 	toPay: '납입할 보험료',
-	oldestFirst: '오래된 달부터 차례로 납입합니다. 한 달을 고르면 그 이전 달도 함께 선택됩니다.',
+	oldestFirst:
+		'오래된 달부터 차례로 납입하므로 이전 달도 함께 선택됩니다. 자동이체 때에는 미납 보험료도 함께 출금됩니다.',
 	status: {
 		overdue: '미납 · 납입일 {{date, date}}',
 		due: '납입일 {{date, date}}',
