@@ -1,8 +1,6 @@
 import { addHolder } from '../server/contracts/testing.js';
 import { expect, SMALL_PHONE, test } from './fixtures.js';
 
-const choose = (page, name, role = 'radio') => page.getByRole(role, { name }).last().click();
-
 test('a repayment whose reply never arrives is debited once, however often it is sent', async ({
 	app,
 	page,
@@ -61,7 +59,8 @@ test('from a contract: a quoted payment change, a certificate, and then reading 
 	await app.open('/contracts', { as: 'demo' });
 	await app.tap(/든든 종신보험/);
 	await app.tap('Change payment details');
-	await choose(page, 'Quarterly');
+	await page.getByRole('radio', { name: 'Quarterly' }).click();
+	await app.tap('Review change');
 	await expect(app.screen.getByText('Quarterly ₩540,000')).toBeVisible();
 	await app.tap('Confirm change');
 	await expect(app.screen.getByText('₩540,000', { exact: true })).toBeVisible();

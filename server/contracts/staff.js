@@ -1,11 +1,15 @@
 import { z } from 'zod';
-import { exactWon } from '../../domain/money.js';
+import { seoulInstant } from '../../domain/dates.js';
 import { choiceField, dateField, lineField, wonField } from '../../domain/fields.js';
+import { exactWon } from '../../domain/money.js';
+import { monthField } from '../../domain/premiums/schemas.js';
 import { Refusal, notFound } from '../core/errors.js';
 import { announceChange, notify } from '../notifications/notify.js';
+import { markPaid, openInstalments } from '../premiums/payments.js';
 import { changeStatus, lockContract, readContract, updateContract } from './contracts.js';
 import { importBatchSchema, importLines } from './import/batch.js';
 import { MAX_BATCH_BYTES } from './import/limits.js';
+import { refuseOn } from './refusals.js';
 
 const config = { role: 'servicing' };
 const params = z.object({ policyNumber: lineField(40) });
@@ -45,6 +49,16 @@ async function setLoanLimit(ctx, tx, contract, { body }) {
 	if (contract.userId) announceChange(ctx, tx, contract.userId, ['contracts', 'loans']);
 }
 
+/** For a premium that the insurer collected outside this server, so that it is not asked for again. */
+async function recordPremium(ctx, tx, contract, { body: { month, paidOn } }) {
+	if (paidOn > ctx.today())
+		throw new Refusal(422, 'paid_in_future', 'The day of payment lies in the future.');
+	const instalment = (await openInstalments(tx, contract.id)).find((open) => open.month === month);
+	if (instalment?.state !== 'unpaid') refuseOn(instalment ? 'payment_in_progress' : 'month_not_payable');
+	await markPaid(ctx, tx, contract, [month], seoulInstant(paidOn));
+	if (contract.userId) announceChange(ctx, tx, contract.userId, ['contracts', 'premiums']);
+}
+
 export function staffRoutes(app, ctx) {
 	const changeBy = (change) => async (request) => {
 		const { id } = await ctx.db
@@ -81,6 +95,13 @@ export function staffRoutes(app, ctx) {
 			},
 		},
 		changeBy(setLoanLimit),
+	);
+
+	const paidBody = z.object({ month: monthField, paidOn: dateField });
+	app.post(
+		'/contracts/:policyNumber/paid-months',
+		{ config, schema: { summary: 'Record a premium that was collected elsewhere', params, body: paidBody } },
+		changeBy(recordPremium),
 	);
 
 	app.post(

@@ -23,13 +23,19 @@ const updateMonths = (tx, contractId, months, values) =>
 		.where('month', 'in', months)
 		.execute();
 
-async function settle(ctx, tx, contract, { state, months, createdAt }) {
-	if (state === 'failed') return updateMonths(tx, contract.id, months, { state: 'unpaid' });
-	await updateMonths(tx, contract.id, months, { state: 'paid', paidAt: createdAt, debitAccountId: null });
-	const wasLast = contract.status === 'active' && !contract.nextBillMonth;
-	if (wasLast && (await openInstalments(tx, contract.id)).length === 0)
+/** Marks months of a locked contract as paid. The last of its term makes it paid up. */
+export async function markPaid(ctx, tx, contract, months, paidAt) {
+	await updateMonths(tx, contract.id, months, { state: 'paid', paidAt, debitAccountId: null });
+	const isFullyBilled = contract.status === 'active' && !contract.nextBillMonth;
+	if (isFullyBilled && (await openInstalments(tx, contract.id)).length === 0) {
 		await changeStatus(ctx, tx, contract.id, 'paidUp');
+	}
 }
+
+const settle = (ctx, tx, contract, { state, months, createdAt }) =>
+	state === 'done'
+		? markPaid(ctx, tx, contract, months, createdAt)
+		: updateMonths(tx, contract.id, months, { state: 'unpaid' });
 
 export const payments = defineTransfers({
 	area: 'premiums',

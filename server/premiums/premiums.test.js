@@ -117,6 +117,21 @@ test('a lapsed contract is not billed, debited or paid until staff reinstate it'
 	assert.deepEqual(await open(holder, 'automatic'), ['2027-01 false', '2027-02 false', '2027-03 true']);
 });
 
+test('a premium that staff record as collected elsewhere is not asked for again', async () => {
+	const holder = await addHolder(server, { overdue: 1 });
+	const record = () =>
+		server.staffCli('servicing', [
+			'contracts',
+			'paid',
+			holder.contract.policyNumber,
+			'2026.12',
+			'2026.12.28',
+		]);
+	assert.match((await record()).stdout, /overdueAmount +0/);
+	assert.deepEqual(await open(holder), ['2027-01 unpaid']);
+	assert.match((await record()).stderr, /already paid/);
+});
+
 test('a payment change applies from the next unbilled instalment, at the quoted premium', async () => {
 	const holder = await addHolder(server);
 	const account = await holder.client.ok.post('/bank-accounts', {

@@ -4,6 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useContract } from '@/api/contracts';
+import { AsOf } from '@/components/claims/AsOf';
 import { Banner, Fact, QueryView, Row, Screen, Text, Widget } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { debitLabel } from './accountLabel';
@@ -129,6 +130,7 @@ export function ContractScreen() {
 	const missing = { title: t('missing'), action: { label: t('seeAll'), href: '/contracts' } };
 	return (
 		<Screen title={t('detailTitle')} onRefresh={contract.refetch}>
+			<AsOf query={contract} />
 			<QueryView query={contract} empty={missing} isEmpty={(data) => data === null}>
 				{(data) => <Details contract={data} />}
 			</QueryView>

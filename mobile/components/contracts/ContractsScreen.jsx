@@ -2,9 +2,11 @@ import Landmark from 'lucide-react-native/icons/landmark';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { useContracts } from '@/api/contracts';
+import { AsOf } from '@/components/claims/AsOf';
 import { Button, Card, Divider, Fact, Row, Screen } from '@/components/ui';
 import { PagedList } from '@/components/ui/PagedList';
 import { useFormat } from '@/hooks/useFormat';
+import { useOnline } from '@/hooks/useOnline';
 import { StatusBadge } from './ContractStatus';
 import { NoContracts } from './NoContracts';
 
@@ -54,6 +56,7 @@ function ContractCard({ contract }) {
 export function ContractsScreen() {
 	const { t } = useTranslation('contracts');
 	const contracts = useContracts();
+	const online = useOnline();
 	const footer =
 		contracts.data?.length === 0 ? (
 			<NoContracts />
@@ -70,6 +73,7 @@ export function ContractsScreen() {
 			<PagedList
 				plain
 				query={contracts}
+				header={!online && <AsOf query={contracts} />}
 				renderItem={(contract) => <ContractCard contract={contract} />}
 				footer={footer}
 			/>

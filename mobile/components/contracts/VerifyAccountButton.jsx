@@ -11,6 +11,7 @@ export function VerifyAccountButton({ account }) {
 	};
 	return (
 		<Button
+			className="mb-2"
 			label={t('accounts.verify', { number: account.numberMasked })}
 			variant="secondary"
 			size="small"

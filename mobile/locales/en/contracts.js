@@ -40,9 +40,6 @@ export default {
 	empty: {
 		title: 'No contracts yet',
 		message: 'We can look for contracts held under your verified identity.',
-		find: 'Find my insurance',
-		noneFound:
-			'We hold no contracts under your identity. You can still see your policies with other insurers.',
 		otherInsurers: 'Policies with other insurers',
 	},
 	accounts: {
@@ -69,13 +66,13 @@ export default {
 		cycle: 'Payment cycle',
 		elsewhere: 'Now paid from {{account}}. That stays unless you pick an account here.',
 		quote: 'After the change',
-		now: 'Now',
+		now: 'Until then',
 		newPremium: 'New premium',
 		starts: 'First debit',
 		remainder: 'Due for the months left',
 		billedStay: 'Premiums already billed keep their amount, day and account.',
 		pickOne: 'Pick another account, day or cycle.',
-		awaitQuote: 'The new premium must load first.',
+		review: 'Review change',
 		submit: 'Confirm change',
 		done: 'Changed. It applies from {{date, date}}.',
 	},

@@ -44,6 +44,12 @@ function addContracts(staff, api) {
 		.action(async (number, limit) =>
 			print(await api.put(pathOf('contracts', number, 'loan-limit'), { limit })),
 		);
+	contracts
+		.command('paid <policy-number> <month> <paid-on>')
+		.description('record a premium that was collected elsewhere')
+		.action(async (number, month, paidOn) =>
+			print(await api.post(pathOf('contracts', number, 'paid-months'), { month, paidOn })),
+		);
 	for (const table of ['payments', 'loans']) {
 		contracts
 			.command(`pending-${table}`)
