@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { BACK_DIGITS, idCardPhoto, ORIENTATIONS, visibleDigits } from '../mobile/testing/idCard.js';
+import { BACK_DIGITS, idCardPhoto, ORIENTATIONS, visibleDigits } from '../mobile/testing/idCard.mjs';
 import { claimFields } from '../server/claims/fixtures.js';
 import { expect, SMALL_PHONE, test } from './fixtures.js';
 

@@ -2,6 +2,8 @@ import { createCipheriv, createDecipheriv, randomBytes, randomUUID } from 'node:
 import { mkdir, open, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 
+const PIECE_BYTES = 65_536;
+
 /**
  * Holds an upload on disk while it arrives and waits its turn, so that memory does not grow with the
  * number of uploads. The file has no name and its key is only in memory: a crash leaves nothing.
@@ -20,9 +22,14 @@ export async function openSpool(ctx) {
 			await file.writeFile(cipher.update(chunk));
 			size += chunk.length;
 		},
+		/** Decrypts piece by piece into one buffer: each large one lingers until a full garbage collection. */
 		async read() {
+			const decipher = createDecipheriv(...cipherArguments);
 			const { buffer } = await file.read(Buffer.allocUnsafe(size), 0, size, 0);
-			return createDecipheriv(...cipherArguments).update(buffer);
+			for (let at = 0; at < size; at += PIECE_BYTES) {
+				decipher.update(buffer.subarray(at, at + PIECE_BYTES)).copy(buffer, at);
+			}
+			return buffer;
 		},
 		close: () => file.close(),
 	};

@@ -7,7 +7,7 @@ import { unsentWork } from '@/lib/claims/drafts';
 import { formats } from '@/lib/i18n';
 import { fill, renderApp, restartApp, serverForTests, tap } from '@/testing/app';
 import { camera, resetCamera } from '@/testing/camera';
-import { BACK_DIGITS, idCardPhoto, ORIENTATIONS, visibleDigits } from '@/testing/idCard';
+import { BACK_DIGITS, idCardPhoto, ORIENTATIONS, visibleDigits } from '@/testing/idCard.mjs';
 import { announceNetwork, phone } from '@/testing/phone';
 
 const server = serverForTests();
