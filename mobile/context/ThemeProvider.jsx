@@ -1,4 +1,3 @@
-import { useLocales } from 'expo-localization';
 import { DefaultTheme, ThemeProvider as NavigationTheme } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { vars } from 'nativewind';
@@ -6,6 +5,7 @@ import { createContext, useLayoutEffect } from 'react';
 import { useColorScheme, useWindowDimensions, View } from 'react-native';
 import { cssVariables, PALETTES } from '@/constants/palette';
 import { applyAppearance } from '@/device/appearance';
+import { useSystemLanguage } from '@/device/language';
 import { useDisplay } from '@/hooks/useDisplay';
 import { i18n } from '@/lib/i18n';
 import { isLargeScale, textScaleFor } from '@/lib/textScale';
@@ -27,7 +27,7 @@ const navigationTheme = (scheme, { link, background, foreground, border, danger 
 export function ThemeProvider({ children }) {
 	const display = useDisplay();
 	const systemScheme = useColorScheme() === 'light' ? 'light' : 'dark';
-	const systemLanguage = useLocales()[0].languageCode === 'ko' ? 'ko' : 'en';
+	const systemLanguage = useSystemLanguage() === 'ko' ? 'ko' : 'en';
 	const { fontScale } = useWindowDimensions();
 
 	const scheme = display.theme === 'system' ? systemScheme : display.theme;

@@ -22,8 +22,9 @@ configure({ asyncUtilTimeout: 20_000 });
 const logError = console.error;
 console.error = (message, ...rest) => /not wrapped in act/.test(message) || logError(message, ...rest);
 
+beforeEach(resetShellFakes);
+
 afterEach(async () => {
 	cleanup();
 	await resetDevice();
-	resetShellFakes();
 });

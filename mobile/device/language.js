@@ -1,0 +1,3 @@
+import { useLocales } from 'expo-localization';
+
+export const useSystemLanguage = () => useLocales()[0].languageCode;
