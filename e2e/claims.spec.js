@@ -59,12 +59,14 @@ test('acceptance check 4: a claim resumes at step 3, is filed with a photo, and 
 
 	const number = await app.screen.getByText(/^\d{4}-\d{6}$/).textContent();
 	await app.tap('Go to Home');
-	await expect(app.screen.getByText('Surgery · Submitted')).toBeVisible();
+	const chip = app.screen.getByRole('button', { name: /^Surgery/ });
+	await expect(chip).toContainText('Submitted');
 	for (const command of [['review'], ['approve', '--amount', '300,000'], ['pay']]) {
 		expect(await server.staffCli('claims', ['claims', ...command, number])).toMatchObject({ code: 0 });
 	}
-	await app.screen.getByText('Surgery · Paid').click();
-	await expect(app.screen.getByText('₩300,000')).toBeVisible();
+	await expect(chip).toContainText(/₩300,000.*Paid/);
+	await chip.click();
+	await expect(app.screen.getByText(`Claim ${number}`)).toBeVisible();
 	await app.check();
 });
 

@@ -23,7 +23,7 @@ export const home = {
 	select: ({ userId, now }) => sql`
 		select coalesce(json_agg(recent), '[]')
 		from (
-			select id, state, step, claim_number as "claimNumber", contract_id as "contractId",
+			select id, state, step, claim_number as "claimNumber",
 				incident_type as "incidentType", incident_date as "incidentDate", paid_amount as "paidAmount",
 				request_due_date as "dueDate", expiry_noticed_at as "noticedAt"
 			from claims

@@ -38,6 +38,8 @@ async function reencode(bytes) {
 
 /** Writes the file to `spool`, and returns the other fields. */
 async function readParts(request, spool) {
+	// The parser would wait for ever on a connection that dropped before it started.
+	if (request.raw.destroyed) throw new Refusal(400, 'invalid_input', 'The upload was cut off.');
 	const fields = {};
 	let file;
 	try {

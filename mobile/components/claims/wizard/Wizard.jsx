@@ -63,7 +63,13 @@ export function Wizard({ draft, preset, contracts, onRestart }) {
 		return missing.length > 0 ? save({ step: STEP_OF[missing[0]] }) : send();
 	});
 	const Step = STEPS[step];
-	const isSettled = submission.error?.code === 'document_required' && documents.length > 0;
+	// A complaint goes as soon as its cause has.
+	const isSettled = {
+		document_required: documents.length > 0,
+		draft_not_saved: !work?.problem,
+		file_lost: !work,
+		photo_not_sent: !work,
+	}[submission.error?.code];
 
 	return (
 		<Screen
