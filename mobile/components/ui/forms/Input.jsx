@@ -26,7 +26,7 @@ export function Input({ label, invalid = false, secureTextEntry = false, classNa
 				textAlignVertical={props.multiline ? 'top' : 'center'}
 				secureTextEntry={secureTextEntry && !revealed}
 				className={cn(
-					'min-h-12 w-full rounded-lg border bg-card px-3 py-2.5 text-foreground placeholder:text-muted',
+					'min-h-12 w-full rounded-lg border bg-card px-3 py-2.5 text-foreground placeholder-shown:text-foreground',
 					invalid ? 'border-danger' : 'border-track',
 					props.multiline && 'min-h-28',
 					secureTextEntry && 'pr-12',
