@@ -1,0 +1,145 @@
+import { filedClaim } from '../server/claims/fixtures.js';
+import { expect, test } from './fixtures.js';
+
+const tiles = (page) => page.getByRole('group', { name: 'Pinned menus' }).getByRole('button');
+const columnCount = (page) =>
+	tiles(page).evaluateAll((all) => new Set(all.map((tile) => tile.getBoundingClientRect().left)).size);
+const savedPins = async (customer) => (await customer.ok.get('/me/preferences')).pinnedMenus;
+
+async function dragOnto(page, id, targetId) {
+	const [from, to] = await Promise.all(
+		[id, targetId].map((one) => page.getByTestId(`drag-${one}`).boundingBox()),
+	);
+	await page.mouse.move(from.x + from.width / 2, from.y + from.height / 2);
+	await page.mouse.down();
+	await page.mouse.move(to.x + to.width / 2, to.y + to.height / 2, { steps: 12 });
+	await page.mouse.up();
+}
+
+test('acceptance check 1: "Find my insurance" brings in a contract, then offers other insurers', async ({
+	app,
+	page,
+	server,
+}) => {
+	const { user, self } = await server.addCustomer();
+	await app.open('/', { as: user.loginId });
+	await expect(app.screen.getByText('No contracts yet')).toBeVisible();
+	await app.check();
+
+	const contract = {
+		policyNumber: 'L-9001',
+		productName: '새출발 보험',
+		status: 'paidUp',
+		startDate: '2020-01-01',
+		premium: 5_000_000,
+		cycle: 'single',
+	};
+	const holder = {
+		identityId: 'known-to-the-insurer',
+		name: self.name,
+		birthDate: self.birthDate,
+		sex: self.sex,
+		contracts: [contract],
+	};
+	await server.staff('all').ok.post('/imports', { lines: [{ number: 1, text: JSON.stringify(holder) }] });
+	// As if the insurer had since matched this account to the holder.
+	await server.db
+		.updateTable('users')
+		.set({ identityId: holder.identityId })
+		.where('id', '=', user.id)
+		.execute();
+
+	await app.tap('Find my insurance');
+	await expect(page.getByText('We found 1 contract')).toBeVisible();
+	await expect(page.getByText('새출발 보험')).toBeAttached();
+	await app.check();
+	await app.tap('Look up other insurers');
+	await expect(page).toHaveURL(/\/coverage/);
+});
+
+test('a pin is dragged to a new place, a failed save is put back, and acceptance check 8: large text makes one column', async ({
+	app,
+	page,
+	server,
+}) => {
+	const demo = await server.signIn('demo');
+	await app.open('/', { as: 'demo' });
+	await app.tap('Edit pinned menus');
+	await dragOnto(page, 'claims', 'certificates');
+	const dragged = ['premium', 'loan', 'certificates', 'claims', 'contracts', 'health', 'chat'];
+	await expect.poll(() => savedPins(demo)).toEqual(dragged);
+
+	// Two changes wait on a bad line, show at once, and then both fail.
+	let dropLine;
+	const lineDrops = new Promise((resolve) => (dropLine = resolve));
+	await page.route('**/api/me/preferences', (route) => lineDrops.then(() => route.abort()));
+	await page.getByRole('switch', { name: 'Pin Policy loan' }).click();
+	await page.getByRole('switch', { name: 'Pin Chat with us' }).click();
+	await expect(app.screen.getByText('5 of 8')).toBeVisible();
+	dropLine();
+	await expect(page.getByText(/could not save that change/)).toBeVisible();
+	await expect(app.screen.getByText('7 of 8')).toBeVisible();
+	await page.unrouteAll({ behavior: 'wait' });
+
+	await app.tap('Back');
+	await expect(tiles(page)).toHaveText([
+		'Pay',
+		'Loan',
+		'Certificate',
+		'Claim',
+		'Contracts',
+		'Health',
+		'Chat',
+		'Edit',
+	]);
+	expect(await columnCount(page)).toBe(4);
+	await app.tap('Settings');
+	await page.getByRole('switch', { name: 'Large text' }).click();
+	await app.tap('Back');
+	await expect(app.screen.getByText('Needs you')).toHaveCSS('font-size', '20.8px');
+	expect(await columnCount(page)).toBe(1);
+});
+
+test('Home is one request, follows staff without a refresh, and survives a broken widget', async ({
+	app,
+	page,
+	server,
+	consoleErrors,
+}) => {
+	const { id, claimNumber } = await filedClaim(await server.signIn('demo'), server.ctx.today());
+	await app.open('/', { as: 'demo' });
+	const reads = [];
+	page.on('request', (request) => request.method() === 'GET' && reads.push(new URL(request.url()).pathname));
+	const socket = page
+		.waitForEvent('websocket')
+		.then((opened) => opened.waitForEvent('framereceived', ({ payload }) => payload.startsWith('40')));
+	await page.reload();
+	await socket;
+	await expect(app.screen.getByText('Submitted')).toBeVisible();
+	expect(reads.filter((path) => path.startsWith('/api/'))).toEqual(['/api/home']);
+
+	for (const move of [{ state: 'reviewing' }, { state: 'docsRequested', message: '진단서' }]) {
+		await server.staff('claims').ok.post(`/claims/${id}/state`, move);
+	}
+	await expect(app.screen.getByText('Send the documents we asked for')).toBeVisible();
+	await app.tap('Notifications, 3 unread');
+	await app.screen.getByText(`Claim ${claimNumber} needs more documents.`).click();
+	await expect(page).toHaveURL(new RegExp(`/claims/${id}`));
+	await app.tap('Back');
+	await expect(app.screen.getByText('2 unread')).toBeVisible();
+	await app.tap('Mark all as read');
+	await expect(app.screen.getByText('New', { exact: true })).toHaveCount(0);
+
+	await page.route('**/api/home', async (route) => {
+		const home = await (await route.fetch()).json();
+		await route.fulfill({
+			json: { ...home, contracts: undefined, claims: { items: null }, failed: ['contracts'] },
+		});
+	});
+	await app.open('/');
+	await expect(app.screen.getByText(/We could not load this part/)).toHaveCount(2);
+	await expect(app.screen.getByText('Premiums this month')).toBeVisible();
+	await expect(app.screen.getByText('No contracts yet')).toHaveCount(0);
+	// React reports the widget that it could not draw.
+	consoleErrors.length = 0;
+});
