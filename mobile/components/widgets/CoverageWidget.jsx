@@ -1,10 +1,9 @@
 import { countEnough, standing } from '@insurance-claims/domain/coverage/categories';
 import { useTranslation } from 'react-i18next';
 import { Segments, Text, Widget } from '@/components/ui';
+import { STANDING_TONES } from '@/constants/tones';
 
 export const CONNECT_INSURERS_PATH = '/coverage?connect=1';
-
-const STANDING_TONES = { enough: 'success', short: 'warning', none: 'danger' };
 
 export function CoverageWidget({ consented, insurerCount, perCategory }) {
 	const { t } = useTranslation('home');
