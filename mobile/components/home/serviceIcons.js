@@ -1,11 +1,19 @@
 import Banknote from 'lucide-react-native/icons/banknote';
 import Bell from 'lucide-react-native/icons/bell';
+import Calculator from 'lucide-react-native/icons/calculator';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import ChartBar from 'lucide-react-native/icons/chart-bar';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import FileBadge from 'lucide-react-native/icons/file-badge';
 import FilePlus from 'lucide-react-native/icons/file-plus';
 import FileSearch from 'lucide-react-native/icons/file-search';
+import Footprints from 'lucide-react-native/icons/footprints';
 import Headset from 'lucide-react-native/icons/headset';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Hospital from 'lucide-react-native/icons/hospital';
 import Landmark from 'lucide-react-native/icons/landmark';
+import Layers from 'lucide-react-native/icons/layers';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -24,9 +32,17 @@ export const SERVICE_ICONS = {
 	claims: FilePlus,
 	claimList: FileSearch,
 	coverage: ShieldCheck,
+	allPolicies: Layers,
+	estimate: Calculator,
+	reports: ChartBar,
 	consultations: Headset,
 	family: Users,
-	health: Stethoscope,
+	health: HeartPulse,
+	healthConsultation: Stethoscope,
+	hospitalBooking: Hospital,
+	programme: Footprints,
+	screenings: ClipboardCheck,
+	healthApplications: CalendarCheck,
 	contracts: ScrollText,
 	happyCall: PhoneCall,
 	certificates: FileBadge,

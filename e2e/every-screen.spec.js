@@ -1,0 +1,145 @@
+import { readdir } from 'node:fs/promises';
+import { SERVICES } from '../domain/home/services.js';
+import { makeDemoBusy } from './busy-customer.js';
+import { findClippedText } from './checks.js';
+import { expect, SMALL_PHONE, test } from './fixtures.js';
+
+const SIGNED_OUT_PATHS = ['/login', '/sign-up', '/reset-password'];
+// axe judges contrast only where it can see, so it gets a window tall enough for a whole screen.
+const TALL = { ...SMALL_PHONE, height: 2400 };
+const DEAD_END = /Page not found|We could not load|Something went wrong|찾을 수 없|불러오지 못|문제가 발생/;
+
+function signedInPaths({
+	contract,
+	paidClaim,
+	waitingClaim,
+	draft,
+	report,
+	policy,
+	consultation,
+	application,
+	programme,
+}) {
+	const takesContract = ['/premiums', '/loans', '/payment-change', '/certificates'];
+	return [
+		...['/', '/more', '/more/settings'],
+		...SERVICES.map(({ path }) =>
+			takesContract.includes(path) ? `${path}?contractId=${contract.id}` : path,
+		),
+		'/search',
+		`/contracts/${contract.id}`,
+		`/claims/${paidClaim.id}`,
+		`/claims/${waitingClaim.id}/receipt`,
+		`/claims/${waitingClaim.id}/documents`,
+		`/claims/drafts/${draft.id}`,
+		'/coverage/cancer',
+		`/coverage/policies/${policy.id}`,
+		`/reports/${report.id}`,
+		`/reports/compare?id=${report.id}`,
+		`/consultations/${consultation.id}`,
+		'/consultations/new',
+		`/health/applications/${application.id}`,
+		`/health/programme/${programme.id}`,
+		`/health/programme/${programme.id}/readings`,
+		'/health/nearby',
+	];
+}
+
+/** The route files that none of these paths opens. */
+async function unvisitedRoutes(paths) {
+	const files = await readdir(new URL('../mobile/app', import.meta.url), { recursive: true });
+	const patternOf = (file) =>
+		new RegExp(
+			`^/${file.replace(/\(\w+\)\/|\/?index\.jsx$|\.jsx$/g, '').replace(/\[\w+\]/g, '[^/]+')}(\\?|$)`,
+		);
+	return files.filter(
+		(file) => /(^|\/)[^_+/][^/]*\.jsx$/.test(file) && !paths.some((path) => patternOf(file).test(path)),
+	);
+}
+
+/** A browser has no system font scale, so react-native-web's constant becomes a variable, read at each resize. */
+const fakeSystemFontScale = (page) =>
+	page.route('**/entry-*.js', async (route) => {
+		const code = await (await route.fetch()).text();
+		const body = code.replaceAll('fontScale:1,', 'fontScale:window.systemFontScale??1,');
+		await route.fulfill({ contentType: 'text/javascript; charset=utf-8', body });
+	});
+
+const afterDrawing = (page) =>
+	page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
+
+async function useDevice(page, viewport, systemFontScale) {
+	await page.evaluate((scale) => (window.systemFontScale = scale), systemFontScale);
+	await page.setViewportSize(viewport);
+	await afterDrawing(page);
+}
+
+/** As the browser's Forward button would, which is far quicker than loading the app again. */
+async function visit(page, path) {
+	await page.evaluate((address) => {
+		history.pushState({}, '', address);
+		dispatchEvent(new PopStateEvent('popstate'));
+	}, path);
+	await afterDrawing(page);
+}
+
+/** Buttons that no amount of scrolling brings under a finger. */
+const findUnreachable = (page) =>
+	page.evaluate(() =>
+		[...document.querySelectorAll('[role=button]:not([aria-disabled=true])')]
+			.filter((button) => button.checkVisibility())
+			.filter((button) => {
+				button.scrollIntoView({ block: 'center', inline: 'center' });
+				const { x, y, width, height } = button.getBoundingClientRect();
+				return !button.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+			})
+			.map((button) => button.ariaLabel ?? button.innerText),
+	);
+
+async function checkScreen({ app, page }, path) {
+	await useDevice(page, TALL, 1);
+	await visit(page, path);
+	await app.check();
+	expect.soft(await app.screen.innerText(), `${path} works`).not.toMatch(DEAD_END);
+	if (process.env.SCREENSHOTS)
+		await page.screenshot({
+			path: `${process.env.SCREENSHOTS}/${test.info().parallelIndex}${path.replace(/[0-9a-f-]{36}/g, 'id').replace(/\W+/g, '-')}.png`,
+		});
+
+	await useDevice(page, SMALL_PHONE, 2);
+	await expect(app.screen.getByRole('heading', { level: 1 }).first()).not.toHaveCSS('font-size', '23.4px');
+	expect.soft(await findClippedText(page), `clipped at double size on ${path}`).toEqual([]);
+	expect.soft(await findUnreachable(page), `out of reach at double size on ${path}`).toEqual([]);
+}
+
+// Between them, the two runs cover both themes and both languages.
+for (const display of [
+	{ language: 'en', theme: 'dark' },
+	{ language: 'ko', theme: 'light' },
+]) {
+	test(`field case 7: every screen works, passes axe and fits 320 wide at large text (${Object.values(display)})`, async ({
+		app,
+		page,
+		server,
+	}) => {
+		test.slow();
+		const paths = signedInPaths(await makeDemoBusy(server));
+		expect(
+			await unvisitedRoutes([...paths, ...SIGNED_OUT_PATHS, '/verify']),
+			'screens to add to this test',
+		).toEqual([]);
+		await fakeSystemFontScale(page);
+
+		await app.open('/login', { ...display, largeText: true });
+		for (const path of SIGNED_OUT_PATHS) await checkScreen({ app, page }, path);
+		await app.open('/', { as: 'demo' });
+		for (const path of paths) await checkScreen({ app, page }, path);
+
+		await page.context().clearCookies();
+		await page.evaluate(() =>
+			Object.keys(localStorage).forEach((key) => key === 'v1/device' || localStorage.removeItem(key)),
+		);
+		await app.open('/', { as: 'new' });
+		await checkScreen({ app, page }, '/verify');
+	});
+}
