@@ -65,24 +65,6 @@ const fakeSystemFontScale = (page) =>
 		await route.fulfill({ contentType: 'text/javascript; charset=utf-8', body });
 	});
 
-const afterDrawing = (page) =>
-	page.evaluate(() => new Promise((done) => requestAnimationFrame(() => requestAnimationFrame(done))));
-
-async function useDevice(page, viewport, systemFontScale) {
-	await page.evaluate((scale) => (window.systemFontScale = scale), systemFontScale);
-	await page.setViewportSize(viewport);
-	await afterDrawing(page);
-}
-
-/** As the browser's Forward button would, which is far quicker than loading the app again. */
-async function visit(page, path) {
-	await page.evaluate((address) => {
-		history.pushState({}, '', address);
-		dispatchEvent(new PopStateEvent('popstate'));
-	}, path);
-	await afterDrawing(page);
-}
-
 /** Buttons that no amount of scrolling brings under a finger. */
 const findUnreachable = (page) =>
 	page.evaluate(() =>
@@ -97,8 +79,9 @@ const findUnreachable = (page) =>
 	);
 
 async function checkScreen({ app, page }, path) {
-	await useDevice(page, TALL, 1);
-	await visit(page, path);
+	await page.setViewportSize(TALL);
+	await app.open(path);
+	expect.soft(page.url(), `${path} stays open`).toContain(path);
 	await app.check();
 	expect.soft(await app.screen.innerText(), `${path} works`).not.toMatch(DEAD_END);
 	if (process.env.SCREENSHOTS)
@@ -106,7 +89,8 @@ async function checkScreen({ app, page }, path) {
 			path: `${process.env.SCREENSHOTS}/${test.info().parallelIndex}${path.replace(/[0-9a-f-]{36}/g, 'id').replace(/\W+/g, '-')}.png`,
 		});
 
-	await useDevice(page, SMALL_PHONE, 2);
+	await page.evaluate(() => (window.systemFontScale = 2));
+	await page.setViewportSize(SMALL_PHONE);
 	await expect(app.screen.getByRole('heading', { level: 1 }).first()).not.toHaveCSS('font-size', '23.4px');
 	expect.soft(await findClippedText(page), `clipped at double size on ${path}`).toEqual([]);
 	expect.soft(await findUnreachable(page), `out of reach at double size on ${path}`).toEqual([]);
