@@ -12,7 +12,12 @@ async function fetchHome({ signal }) {
 	return home;
 }
 
-export const useHome = () => useQuery({ queryKey: homeKey, queryFn: fetchHome, meta: { persist: true } });
+const homeQuery = { queryKey: homeKey, queryFn: fetchHome, meta: { persist: true } };
+
+export const useHome = () => useQuery(homeQuery);
+
+/** Starts the request before the screen exists, so that the two overlap. */
+export const prefetchHome = () => queryClient.prefetchQuery(homeQuery);
 
 /** Home stays mounted behind other screens, so coming back to it has to ask for this. */
 export function refreshHomeIfStale() {

@@ -3,7 +3,7 @@ import { SERVICES } from '@insurance-claims/domain/home/services';
 import { screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { centre } from 'expo-notifications';
-import { Dimensions, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { isKnownNeed } from '@/components/widgets/NeedRow';
 import { fill, renderApp, restartApp, serverForTests, tap } from '@/testing/app';
 import { SERVICE_ICONS } from './serviceIcons';
@@ -14,7 +14,6 @@ const fontSizeOf = (text) => StyleSheet.flatten(screen.getByText(text).props.sty
 const flip = async (label) => userEvent.press(await screen.findByText(label));
 const pinsOf = async (loginId) => (await (await server.as(loginId)).get('/me/preferences')).pinnedMenus;
 
-beforeAll(() => Dimensions.set({ window: { width: 390, height: 844, scale: 2, fontScale: 1 } }));
 beforeEach(() => Object.assign(centre, { status: 'undetermined', answer: 'granted', banners: [] }));
 
 test('every service has an icon, and every kind of need a row', () => {
