@@ -83,7 +83,7 @@ test('a new customer gets from sign-up through verification to the empty Home', 
 	});
 });
 
-test('after ten idle minutes the app locks, and signing in returns to the half-filled form', async ({
+test('typing keeps the session, ten idle minutes lock it, and signing in returns to the form', async ({
 	app,
 	page,
 	server,
@@ -92,16 +92,27 @@ test('after ten idle minutes the app locks, and signing in returns to the half-f
 	await app.open('/profile', { as: 'demo' });
 	await app.check();
 	await app.tap('Edit details');
-	await field(page, 'Address (optional)').fill('부산광역시 가상구 1');
 	await app.check();
 
-	server.clock.advance({ minutes: 10, seconds: 1 });
-	await page.clock.fastForward('10:01');
+	async function wait(minutes) {
+		server.clock.advance({ minutes });
+		await page.clock.fastForward(minutes * 60_000);
+	}
+	for (const typed of ['부산광역시', '부산광역시 가상구 1']) {
+		await wait(7);
+		const reported = page.waitForResponse((reply) => reply.url().endsWith('/activity') && reply.ok());
+		await field(page, 'Address').fill(typed);
+		await page.clock.fastForward(31_000);
+		await reported;
+	}
+	await expect(page.getByText('김하늘')).toBeVisible();
+
+	await wait(10);
 	await expect(heading(page, 'Locked for your safety')).toBeVisible();
 	await expect(page.getByText('김하늘')).toBeHidden();
 	await app.check();
 	await app.signIn('demo');
-	await expect(field(page, 'Address (optional)')).toHaveValue('부산광역시 가상구 1');
+	await expect(field(page, 'Address')).toHaveValue('부산광역시 가상구 1');
 
 	await app.tap('Verify and save');
 	await enterDemoCode({ app, page });

@@ -1,4 +1,4 @@
-import { getRandomValues } from 'expo-crypto';
+import { getRandomValues } from '@/device/random';
 
 /** A version 4 UUID. Browsers withhold randomUUID from plain-HTTP pages, such as a demo on a LAN. */
 export function newId() {

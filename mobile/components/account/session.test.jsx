@@ -191,6 +191,23 @@ test("field case 15: A's late reply reaches nobody, and A's refused call is not 
 	expect(remembered).not.toMatch(/김하늘|externalPolicies/);
 });
 
+test("someone else who signs in on the lock screen gets none of the first account's screens or work", async () => {
+	await openProfile();
+	await tap('Edit details');
+	await fill('Address', '부산광역시 가상구 1');
+	leaveFor(11 * MINUTE);
+	await fill('Login ID', 'senior');
+	await enterPassword();
+	await screen.findByRole('tab', { name: 'Home' });
+	expect(screen.queryByText(/김하늘|Personal details/, { includeHiddenElements: true })).toBeNull();
+	expect(JSON.stringify([store.getState(), queryClient.getQueriesData({})])).not.toMatch(/김하늘|부산광역시/);
+
+	leaveFor(11 * MINUTE);
+	await fill('Login ID', 'demo');
+	await enterPassword();
+	await waitFor(() => expect(JSON.stringify(store.getState().formDrafts)).toContain('부산광역시'));
+});
+
 test('field case 9: the banner follows our server, whatever NetInfo says', async () => {
 	await openProfile();
 	act(() => announceNetwork(false));

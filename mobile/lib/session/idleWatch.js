@@ -5,7 +5,7 @@ import { watchOtherTabs } from '@/device/otherTabs';
 import { flushStore } from '@/store';
 import { lock } from './credentials';
 import { idleMs, isIdledOut, lastInputAt, markInput } from './inputClock';
-import { startSession } from './lifecycle';
+import { startSession, stopSession } from './lifecycle';
 import { RECORD_KEY, loadRecord, record, updateRecord } from './record';
 import { sendRevocations } from './revocations';
 import { isOpen, session } from './state';
@@ -65,6 +65,7 @@ async function followOtherTab() {
 	const before = record();
 	const after = await loadRecord();
 	if (after.userId !== before.userId || (after.sessionId && after.sessionId !== before.sessionId)) {
+		stopSession();
 		startSession();
 	} else if (!after.sessionId) lock();
 	else if (after.lastInputAt > lastInputAt()) markInput(after.lastInputAt);

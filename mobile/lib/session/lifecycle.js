@@ -42,17 +42,23 @@ async function resume() {
 	session.update({ status: 'locked', user: { id: userId, loginId: user?.loginId } });
 }
 
-/** Decides from the device alone, so a returning user sees their cached screens before any round trip. */
+let started = null;
+
+/**
+ * Decides from the device alone, so a returning user sees their cached screens before any round trip.
+ * Until `stopSession`, further calls join the first.
+ */
 export function startSession() {
-	session.update(STARTING);
-	return inTurn(async () => {
+	started ??= inTurn(async () => {
 		await keepDeviceSlices();
 		await resume();
 	});
+	return started;
 }
 
 /** Saves what is unsaved and lets go of the account, as closing the app does. */
 export function stopSession() {
+	started = null;
 	replaceCredentials();
 	session.update(STARTING);
 	return inTurn(closeAccountData);

@@ -1,0 +1,1 @@
+export const getRandomValues = (array) => crypto.getRandomValues(array);
