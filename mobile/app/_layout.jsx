@@ -1,7 +1,7 @@
 import '../global.css';
 import '@/lib/i18n';
 import { SplashScreen } from 'expo-router';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { SessionOverlays } from '@/components/account/SessionOverlays';
 import { FirstLink } from '@/components/shell/FirstLink';
 import { backgroundPart } from '@/components/shell/lazy';
@@ -21,7 +21,9 @@ const Overlays = backgroundPart('shell', 'Overlays');
 
 // Nothing is drawn until the stored display choices and session are known, so nothing flashes.
 function App() {
-	const ready = useSession().status !== 'loading';
+	const known = useSession().status !== 'loading';
+	// Deferred, so that the long first render yields to the replies that are already on their way.
+	const ready = useDeferredValue(known, false) && known;
 	useEffect(() => {
 		if (ready) SplashScreen.hideAsync();
 	}, [ready]);

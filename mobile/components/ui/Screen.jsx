@@ -7,6 +7,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { setWindowTitle } from '@/device/appearance';
 import { useOnline } from '@/hooks/useOnline';
+import { useSession } from '@/hooks/useSession';
 import { cn } from '@/lib/cn';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -18,6 +19,7 @@ export const goBack = () => (router.canGoBack() ? router.back() : router.replace
 
 function OfflineBanner() {
 	const { t } = useTranslation();
+	const { status } = useSession();
 	if (useOnline()) return null;
 	return (
 		<View
@@ -27,7 +29,7 @@ function OfflineBanner() {
 		>
 			<Icon as={WifiOff} tone="warning" size={18} />
 			<Text variant="label" maxScale={1.5} className="flex-1">
-				{t('offline.banner')}
+				{t(status === 'signedIn' ? 'offline.banner' : 'offline.signedOut')}
 			</Text>
 		</View>
 	);

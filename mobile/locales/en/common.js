@@ -27,6 +27,7 @@ export default {
 	hidePassword: 'Hide password',
 	offline: {
 		banner: 'You are offline. Showing saved information.',
+		signedOut: 'You are offline.',
 		action: 'Available when you are back online.',
 		title: 'Not available offline',
 		message: 'This has not been saved on this device. It will load when you reconnect.',

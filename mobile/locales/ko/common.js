@@ -27,6 +27,7 @@ export default {
 	hidePassword: '비밀번호 숨기기',
 	offline: {
 		banner: '오프라인 상태입니다. 저장된 정보를 보여 드립니다.',
+		signedOut: '오프라인 상태입니다.',
 		action: '인터넷에 연결되면 이용하실 수 있습니다.',
 		title: '오프라인에서는 볼 수 없습니다',
 		message: '이 기기에 저장되지 않은 정보입니다. 다시 연결되면 불러옵니다.',
