@@ -127,7 +127,8 @@ describe('happy call', () => {
 			'청약 철회',
 		]);
 		assert.match(stdout, /is withdrawn/);
-		assert.equal((await holder.read()).status, 'terminated');
+		const { status, taxDeductible } = await holder.read();
+		assert.deepEqual([status, taxDeductible], ['terminated', false]);
 		assert.deepEqual((await staff.ok.get('/happy-calls')).items, []);
 	});
 });
@@ -200,6 +201,18 @@ describe('import', async () => {
 		const { items } = await namesake.ok.get('/contracts');
 		assert.deepEqual(items.map(({ policyNumber }) => policyNumber).sort(), ['N-2', 'N-3']);
 		assert.deepEqual(items[0].insured, items[1].insured);
+	});
+
+	test('Find my insurance links what a sign-up during the import missed', async () => {
+		await send(customer('just-missed', { policyNumber: 'M-1' }));
+		const client = await server.addCustomer();
+		await server.db
+			.updateTable('users')
+			.set({ identityId: 'just-missed' })
+			.where('id', '=', client.userId)
+			.execute();
+		assert.deepEqual(await client.ok.post('/contracts/link'), { linked: 1, total: 1 });
+		assert.equal((await client.ok.get('/contracts')).items[0].insured[0].id, client.self.id);
 	});
 
 	test('each bad line is named, and nothing of its customer is stored', async () => {

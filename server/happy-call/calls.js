@@ -1,5 +1,5 @@
 import { happyCallStates } from '../../domain/happy-call/rules.js';
-import { changeStatus, lockContract } from '../contracts/contracts.js';
+import { changeStatus, lockContract, updateContract } from '../contracts/contracts.js';
 import { moveState } from '../core/history.js';
 import { notify } from '../notifications/notify.js';
 
@@ -25,6 +25,8 @@ export async function moveCall(ctx, tx, call, { to, set, staffId, detail }) {
 		detail,
 	});
 	if (STATUS_AFTER[to]) await changeStatus(ctx, tx, contract.id, STATUS_AFTER[to], { staffId });
+	// A withdrawn contract's premium is refunded, so it must not reach a tax statement.
+	if (to === 'withdrawn') await updateContract(tx, contract.id, { taxDeductible: false });
 	if (contract.userId) {
 		await notify(ctx, tx, contract.userId, {
 			kind: 'service',

@@ -19,7 +19,7 @@ const describe = (issues) =>
 		.map((issue) =>
 			describeIssue(issue)
 				.trim()
-				.replace(/^the file/, 'the line'),
+				.replace(/^the file: /, ''),
 		)
 		.join('; ');
 
