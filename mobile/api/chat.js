@@ -15,8 +15,8 @@ export const useChatThread = () => useQuery(threadQuery);
 export const useRecentMessages = () =>
 	useQuery({ queryKey: recentMessagesKey, queryFn: skipToken, meta: { persist: true } }).data;
 
-export const keepRecentMessages = (messages) =>
-	queryClient.setQueryData(recentMessagesKey, messages.slice(-MESSAGES_PER_PAGE));
+export const keepRecentMessages = (messages, staffReadSeq) =>
+	queryClient.setQueryData(recentMessagesKey, { messages: messages.slice(-MESSAGES_PER_PAGE), staffReadSeq });
 
 export const getMessagesBefore = async ({ threadId, seq }) =>
 	(await getJson(`/chat/threads/${threadId}/messages`, { params: { cursor: seq } })).items;

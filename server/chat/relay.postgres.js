@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import { after, before, test } from 'node:test';
 import { startCluster } from '../testing/cluster.js';
 import { connectSocket } from '../testing/helpers.js';
-import { RECONNECTING, checkThousandMessages } from './testing.js';
+import { spawnServe } from '../testing/processes.js';
+import { RECONNECTING, checkThousandMessages, joinChat } from './testing.js';
 
 let cluster;
 before(async () => (cluster = await startCluster()));
@@ -45,4 +46,23 @@ test('a sign-out through one process closes the socket on the other', async (t) 
 test('1,000 messages across forced disconnects and two processes arrive once each, in order', async (t) => {
 	const { customer, expert, threadId } = await connectBoth(t, RECONNECTING);
 	await checkThousandMessages(customer, expert, threadId);
+});
+
+test('field case 5: when a server process is killed and restarted, its customer rejoins and misses nothing', async (t) => {
+	const { customer, expert, threadId } = await connectBoth(t, RECONNECTING);
+	const [own, desk] = [joinChat(customer), joinChat(expert, { threadId })];
+	t.after(() => [own, desk].forEach((side) => side.stop()));
+	own.send('before');
+	await desk.hasSeen(1);
+
+	await cluster.servers[0].stop('SIGKILL');
+	own.send('written meanwhile');
+	desk.send('answered meanwhile');
+	await desk.hasSeen(2);
+	cluster.servers[0] = await spawnServe({ ...cluster.environment, PORT: new URL(cluster.urls[0]).port });
+
+	for (const side of [own, desk]) {
+		await side.hasSeen(3);
+		assert.deepEqual(side.texts(), ['before', 'answered meanwhile', 'written meanwhile']);
+	}
 });

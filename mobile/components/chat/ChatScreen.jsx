@@ -4,9 +4,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { useSocket } from '@/api/socket';
 import { EmptyState, IconButton, Screen, Skeleton, Text } from '@/components/ui';
-import { useOnline } from '@/hooks/useOnline';
 import { selectUnsentMessages } from '@/store/unsentMessagesSlice';
 import { ClosedNotice, ConsultationNotice, useHoursText } from './ChatNotices';
 import { Composer } from './Composer';
@@ -16,12 +14,9 @@ import { useConversation } from './useConversation';
 import { useMarkRead } from './useMarkRead';
 
 /** The line above the composer. It keeps its place when empty, so that a screen reader hears it change. */
-function Status({ hasJoined, isStaffTyping }) {
+function Status({ isReconnecting, isStaffTyping }) {
 	const { t } = useTranslation('chat');
-	const { connected } = useSocket();
-	const online = useOnline();
-	const whileDown = hasJoined || !online ? 'reconnecting' : 'connecting';
-	const key = connected ? isStaffTyping && 'typing' : whileDown;
+	const key = isReconnecting ? 'reconnecting' : isStaffTyping && 'typing';
 	return (
 		<View role="status" aria-live="polite" className="px-4 pb-1">
 			<Text variant="caption" maxScale={1.5} tone={key === 'reconnecting' ? 'warning' : 'muted'}>
@@ -31,9 +26,8 @@ function Status({ hasJoined, isStaffTyping }) {
 	);
 }
 
-function NoMessages({ isKnown, hours, children }) {
+function NoMessages({ isKnown, isReconnecting, hours, children }) {
 	const { t } = useTranslation('chat');
-	const online = useOnline();
 	const hoursText = useHoursText();
 	const words = isKnown
 		? {
@@ -45,7 +39,7 @@ function NoMessages({ isKnown, hours, children }) {
 		<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
 			<View className="gap-3 px-4 pb-2">
 				{children}
-				{isKnown || !online ? <EmptyState icon={MessagesSquare} {...words} /> : <Skeleton cards={1} />}
+				{isKnown || isReconnecting ? <EmptyState icon={MessagesSquare} {...words} /> : <Skeleton cards={1} />}
 			</View>
 		</ScrollView>
 	);
@@ -54,7 +48,7 @@ function NoMessages({ isKnown, hours, children }) {
 export function ChatScreen() {
 	const { t } = useTranslation('chat');
 	const conversation = useConversation();
-	const { messages, hours, hasJoined } = conversation;
+	const { messages, hours, hasJoined, isReconnecting } = conversation;
 	const rows = conversationRows({ ...conversation, unsent: useSelector(selectUnsentMessages) });
 	const input = useRef(null);
 	const isClosed = hours?.open === false;
@@ -81,11 +75,11 @@ export function ChatScreen() {
 			{rows.length > 0 ? (
 				<MessageList rows={rows} earlier={conversation.earlier} footer={notice} />
 			) : (
-				<NoMessages isKnown={Boolean(messages)} hours={hours}>
+				<NoMessages isKnown={Boolean(messages)} isReconnecting={isReconnecting} hours={hours}>
 					{notice}
 				</NoMessages>
 			)}
-			<Status hasJoined={hasJoined} isStaffTyping={conversation.isStaffTyping} />
+			<Status isReconnecting={isReconnecting} isStaffTyping={conversation.isStaffTyping} />
 		</Screen>
 	);
 }

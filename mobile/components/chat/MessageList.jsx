@@ -1,17 +1,14 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '@/components/ui';
 import { FormError, Sheet } from '@/components/ui/forms';
 import { MediaImage } from '@/components/ui/MediaImage';
 import { MessageRow } from './MessageRow';
+import { useStickToEnd } from './useStickToEnd';
 
-const STICK_TO_END = {
-	startRenderingFromBottom: true,
-	autoscrollToBottomThreshold: 0.3,
-	animateAutoScrollToBottom: false,
-};
+const FROM_THE_END = { startRenderingFromBottom: true };
 
 function Earlier({ earlier }) {
 	const { t } = useTranslation('chat');
@@ -33,25 +30,20 @@ function Earlier({ earlier }) {
 /** Opens at the latest message, follows new ones while the reader is there, and pages back at the top. */
 export function MessageList({ rows, earlier, footer }) {
 	const { t } = useTranslation('chat');
-	const list = useRef(null);
 	const [photoId, setPhotoId] = useState(null);
 	const last = rows.at(-1);
-	const ownLatestKey = last.mark && last.key;
-
-	useEffect(() => {
-		if (ownLatestKey) list.current?.scrollToEnd({ animated: false });
-	}, [ownLatestKey]);
+	const stickToEnd = useStickToEnd(last.mark && last.key);
 
 	return (
 		<>
 			<FlashList
-				ref={list}
+				{...stickToEnd}
 				tabIndex={0}
 				data={rows}
 				keyExtractor={(row) => row.key}
 				getItemType={(row) => row.message.kind}
 				renderItem={({ item }) => <MessageRow row={item} onOpenPhoto={setPhotoId} />}
-				maintainVisibleContentPosition={STICK_TO_END}
+				maintainVisibleContentPosition={FROM_THE_END}
 				keyboardShouldPersistTaps="handled"
 				ListHeaderComponent={earlier ? <Earlier earlier={earlier} /> : null}
 				ListFooterComponent={<View className="gap-3 px-4 py-2">{footer}</View>}

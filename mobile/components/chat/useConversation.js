@@ -5,13 +5,14 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { getMessagesBefore, keepRecentMessages, useRecentMessages } from '@/api/chat';
 import { useSocket, useSocketEvent } from '@/api/socket';
+import { useOnline } from '@/hooks/useOnline';
 import { acknowledged } from './outbox';
 
 const TYPING_SHOWN_MS = 5000;
 
 /** Within bounds, so that a phone whose clock is wrong neither spins nor waits for days. */
 const msUntilHoursChange = ({ changesAt }) =>
-	Math.min(Math.max(Date.parse(changesAt) - Date.now() || HOUR_MS, MINUTE_MS), HOUR_MS);
+	Math.min(Math.max(Date.parse(changesAt) - Date.now(), MINUTE_MS), HOUR_MS);
 
 function useStaffTyping() {
 	const [signal, setSignal] = useState(0);
@@ -26,7 +27,9 @@ function useStaffTyping() {
 
 /** The customer's thread, live. `messages` is undefined until there is something to show. */
 export function useConversation() {
-	const { socket } = useSocket();
+	const { socket, connected } = useSocket();
+	const online = useOnline();
+	const [hasFailed, setFailed] = useState(false);
 	const recent = useRecentMessages();
 	const [messages, setMessages] = useState([]);
 	const [firstJoin, setFirstJoin] = useState(null);
@@ -62,14 +65,15 @@ export function useConversation() {
 		() => acknowledged.subscribe(({ message }) => setMessages((shown) => mergeMessages(shown, [message]))),
 		[],
 	);
+	useSocketEvent('connect_error', () => setFailed(true));
 	useSocketEvent('hours:closed', setHours);
 	useSocketEvent(
 		'thread:read',
 		({ sender, seq }) => sender === 'staff' && setStaffReadSeq((mark) => Math.max(mark, seq)),
 	);
 	useEffect(() => {
-		if (firstJoin) keepRecentMessages(messages);
-	}, [firstJoin, messages]);
+		if (firstJoin) keepRecentMessages(messages, staffReadSeq);
+	}, [firstJoin, messages, staffReadSeq]);
 
 	const earlier = useMutation({
 		mutationFn: getMessagesBefore,
@@ -77,10 +81,11 @@ export function useConversation() {
 	});
 
 	return {
-		messages: firstJoin ? messages : recent && mergeMessages(recent, messages),
+		messages: firstJoin ? messages : recent && mergeMessages(recent.messages, messages),
 		hasJoined: Boolean(firstJoin),
 		hours,
-		staffReadSeq,
+		staffReadSeq: Math.max(staffReadSeq, recent?.staffReadSeq ?? 0),
+		isReconnecting: !connected && (Boolean(firstJoin) || hasFailed || !online),
 		/** Replies after this number were unread when the screen opened. */
 		unreadAfter: firstJoin?.unreadCount > 0 ? firstJoin.customerReadSeq : Infinity,
 		isStaffTyping: useStaffTyping(),

@@ -22,6 +22,15 @@ export function ReviewSheet({ request, report, profile, booking, onTime, onSend,
 		booking.reset();
 	}
 
+	if (nearest?.length > 0) {
+		return (
+			<Sheet title={t('review.otherTime')} onClose={onClose}>
+				<FormError error={booking.error} />
+				<NearestSlots slots={nearest} onChange={moveTo} />
+			</Sheet>
+		);
+	}
+
 	return (
 		<Sheet
 			title={t('review.title')}
@@ -29,16 +38,12 @@ export function ReviewSheet({ request, report, profile, booking, onTime, onSend,
 			footer={
 				<>
 					<FormError error={isUndecided ? { code: 'attach_choice_needed' } : booking.error} />
-					{nearest ? (
-						<NearestSlots slots={nearest} onChange={moveTo} />
-					) : (
-						<Button
-							needsServer
-							label={t('review.send')}
-							loading={booking.isPending}
-							onPress={() => (attach === null ? setAsked(true) : onSend(attach))}
-						/>
-					)}
+					<Button
+						needsServer
+						label={t('review.send')}
+						loading={booking.isPending}
+						onPress={() => (attach === null ? setAsked(true) : onSend(attach))}
+					/>
 				</>
 			}
 		>
@@ -62,6 +67,14 @@ export function ReviewSheet({ request, report, profile, booking, onTime, onSend,
 							{ value: true, label: t('review.attach'), description: t('share.contents') },
 							{ value: false, label: t('review.keep'), description: t('review.keepDetail') },
 						]}
+					/>
+					<Button
+						variant="link"
+						size="small"
+						className="-mb-2 -ml-3 self-start"
+						label={t('review.read')}
+						onPress={onClose}
+						href={`/reports/${report.id}`}
 					/>
 				</Field>
 			)}

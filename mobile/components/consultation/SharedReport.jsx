@@ -2,9 +2,10 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import FileX from 'lucide-react-native/icons/file-x';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { View } from 'react-native';
 import { useReportShare, useStopSharing } from '@/api/consultations';
-import { Badge, Button, Icon, QueryView, Row, Spinner, Text, toast } from '@/components/ui';
+import { Badge, Button, Icon, IconButton, Row, Spinner, Text, toast } from '@/components/ui';
 import { useConsultationWords } from './wording';
 
 function Openings({ openings }) {
@@ -66,15 +67,18 @@ function Share({ share, whenEnded }) {
 /** A report that the customer shared, in a consultation or a chat: who opened it, and the way to stop. */
 export function SharedReport({ shareId, whenEnded }) {
 	const { t } = useConsultationWords();
+	const { data: share, isFetching, refetch } = useReportShare(shareId);
+	if (share) return <Share share={share} whenEnded={whenEnded} />;
+	if (share === null) return <Row icon={FileX} tone="muted" titleTone="muted" title={t('share.erased')} />;
+	const retry = {
+		subtitle: t('common:loadFailed'),
+		action: <IconButton icon={RotateCw} label={t('common:retry')} onPress={refetch} />,
+	};
 	return (
-		<QueryView query={useReportShare(shareId)} skeleton={<Spinner />}>
-			{(share) =>
-				share ? (
-					<Share share={share} whenEnded={whenEnded} />
-				) : (
-					<Row icon={FileX} tone="muted" titleTone="muted" title={t('share.erased')} />
-				)
-			}
-		</QueryView>
+		<Row
+			icon={FileChartColumn}
+			title={t('share.title')}
+			{...(isFetching ? { trailing: <Spinner /> } : retry)}
+		/>
 	);
 }

@@ -7,7 +7,6 @@ export default {
 	openPhoto: 'Enlarge the photo',
 	earlier: 'Show earlier messages',
 	newMessages: 'New messages',
-	connecting: 'Connecting…',
 	reconnecting: 'Reconnecting… What you write will be sent.',
 	typing: 'The consultant is typing…',
 	consultationOn: 'It is time for your consultation',

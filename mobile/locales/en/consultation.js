@@ -52,7 +52,7 @@ export default {
 		noneMessage: 'New times open every day. Meanwhile you can ask us in Chat.',
 	},
 	booking: {
-		fromReport: 'About the coverage report for {{name}} of {{date}}.',
+		fromReport: 'Based on {{name}}’s coverage report ({{date}}).',
 		noReportTitle: 'Diagnose your cover first?',
 		noReportMessage: 'With a report, the expert can prepare. You can also book without one.',
 		channel: 'How',
@@ -75,7 +75,9 @@ export default {
 		title: 'What the expert will see',
 		name: 'Name',
 		mobile: 'Mobile',
-		report: 'The report for {{name}} of {{date}}',
+		report: '{{name}}’s report ({{date}})',
+		otherTime: 'Choose another time',
+		read: 'Read the report first',
 		attach: 'Attach the report',
 		keep: 'Do not attach it',
 		keepDetail: 'The expert sees only the details above.',
@@ -119,7 +121,7 @@ export default {
 	},
 	change: {
 		title: 'Reschedule',
-		current: 'Now: {{when}}. An expert will confirm a new time again.',
+		current: 'Your booking: {{when}}. A new time needs an expert’s confirmation.',
 		moveTo: 'Move to {{when}}',
 		moved: 'Your new time is requested.',
 		keeps: 'Your present time stays booked.',

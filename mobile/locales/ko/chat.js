@@ -7,7 +7,6 @@ export default {
 	openPhoto: '사진 크게 보기',
 	earlier: '이전 대화 보기',
 	newMessages: '새 메시지',
-	connecting: '연결하는 중…',
 	reconnecting: '다시 연결하는 중… 연결되면 자동으로 보내 드립니다.',
 	typing: '상담사가 입력하고 있습니다…',
 	consultationOn: '예약하신 상담 시간입니다',

@@ -33,7 +33,7 @@ export default {
 	slots: {
 		when: '상담 일시',
 		todayAt: '오늘 {{time}}',
-		length: '약 {{minutes}}분, 한국 시간 기준',
+		length: '약 {{minutes}}분 소요',
 		earliest: '가장 빠른 시간',
 		gone: '마감된 시간',
 		change: '변경',
@@ -60,10 +60,12 @@ export default {
 		alreadyAction: '상담 보기',
 	},
 	review: {
-		title: '전문가에게 전달되는 내용',
+		title: '전문가가 볼 내용',
 		name: '이름',
 		mobile: '휴대폰 번호',
 		report: '{{name}} 님의 보고서 ({{date}})',
+		otherTime: '다른 시간 선택',
+		read: '보고서 내용 보기',
 		attach: '보고서 첨부에 동의합니다',
 		keep: '첨부하지 않습니다',
 		keepDetail: '위 내용만 전달됩니다.',

@@ -40,6 +40,7 @@ export async function chatLive(api, threadId) {
 	let isInputOpen = true;
 	let hasJoined = false;
 	let typingNoticeAt = 0;
+	let markedRead;
 	let end;
 	const ended = new Promise((resolve) => (end = resolve));
 	const endIfDone = () => !isInputOpen && hasJoined && queue.length === 0 && end();
@@ -63,8 +64,9 @@ export async function chatLive(api, threadId) {
 		onMessages(messages) {
 			for (const message of messages)
 				show(api.wantsJson() ? JSON.stringify(message) : describeMessage(message));
-			if (messages.some(({ sender }) => sender === 'customer'))
-				ask(socket, 'thread:read', { threadId, seq: messages.at(-1).seq });
+			if (messages.some(({ sender }) => sender === 'customer')) {
+				markedRead = ask(socket, 'thread:read', { threadId, seq: messages.at(-1).seq });
+			}
 		},
 		onRefused: (error) => end(error.message),
 	});
@@ -107,6 +109,7 @@ export async function chatLive(api, threadId) {
 
 	const failure = await ended;
 	for (const part of [following, outbox]) part.stop();
+	if (socket.connected) await markedRead;
 	socket.off().close();
 	input.close();
 	const unsent = queue.map(({ text }) => `Not sent: ${text}`);
