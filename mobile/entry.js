@@ -1,4 +1,6 @@
-// In this order: the session is read from the device while the router starts.
 import '@expo/metro-runtime';
-import '@/lib/headStart';
-import 'expo-router/entry';
+import { headStart } from '@/lib/headStart';
+
+headStart();
+// An import would run before the line above.
+require('expo-router/entry');

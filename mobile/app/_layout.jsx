@@ -11,6 +11,7 @@ import { DataProviders } from '@/context/DataProviders';
 import { ThemeProvider } from '@/context/ThemeProvider';
 import { startCrashReports } from '@/device/crashReports';
 import { useSession } from '@/hooks/useSession';
+import { awaitsHome } from '@/lib/headStart';
 
 export { RootCrashScreen as ErrorBoundary } from '@/components/shell/ScreenBoundary';
 
@@ -21,9 +22,11 @@ const Overlays = backgroundPart('shell', 'Overlays');
 
 // Nothing is drawn until the stored display choices and session are known, so nothing flashes.
 function App() {
-	const known = useSession().status !== 'loading';
-	// Deferred, so that the long first render yields to the replies that are already on their way.
-	const ready = useDeferredValue(known, false) && known;
+	const { status } = useSession();
+	const known = status !== 'loading';
+	// A deferred render yields to the replies that are on their way, where a plain one would hold them up.
+	const caughtUp = useDeferredValue(known, false);
+	const ready = known && (caughtUp || !awaitsHome(status));
 	useEffect(() => {
 		if (ready) SplashScreen.hideAsync();
 	}, [ready]);

@@ -6,7 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { View } from 'react-native';
 import { TONES } from '@/constants/tones';
 import { cn } from '@/lib/cn';
-import { Icon } from './Icon';
+import { Icon, LeadingIcon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -43,7 +43,7 @@ export function Banner({
 			)}
 			{...props}
 		>
-			<Icon as={icon} tone={tone} />
+			<LeadingIcon as={icon} tone={tone} />
 			<View className="flex-1 justify-center">
 				{title ? <Text>{title}</Text> : null}
 				{message ? (

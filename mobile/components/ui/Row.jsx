@@ -3,14 +3,12 @@ import { View } from 'react-native';
 import { useOnline } from '@/hooks/useOnline';
 import { useTheme } from '@/hooks/useTheme';
 import { cn } from '@/lib/cn';
-import { Icon } from './Icon';
+import { Icon, LeadingIcon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 // With less room than this for the title, what stands beside it drops to a line of its own.
 const MIN_TITLE_WIDTH = 120;
-// Past this, a long amount needs the icon's room on a small phone.
-const MAX_SCALE_WITH_ICON = 1.6;
 
 /**
  * One line of a widget or list. `trailing` (text or a badge) is part of what is tapped;
@@ -38,7 +36,7 @@ export function Row({
 
 	const content = (
 		<>
-			{icon && textScale <= MAX_SCALE_WITH_ICON && <Icon as={icon} tone={tone} />}
+			<LeadingIcon as={icon} tone={tone} />
 			<View className="flex-1 gap-1.5">
 				<View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
 					<View className="shrink grow" style={{ flexBasis: MIN_TITLE_WIDTH * textScale }}>

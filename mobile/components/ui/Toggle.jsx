@@ -2,7 +2,7 @@ import { Platform, Pressable, Switch, View } from 'react-native';
 import { useOnline } from '@/hooks/useOnline';
 import { useTheme } from '@/hooks/useTheme';
 import { cn } from '@/lib/cn';
-import { Icon } from './Icon';
+import { LeadingIcon } from './Icon';
 import { Text } from './Text';
 
 /** A setting that applies at once: the platform's switch, with a label that also flips it. */
@@ -27,7 +27,7 @@ export function Toggle({
 				onPress={inactive ? undefined : () => onChange(!value)}
 				className="min-h-11 flex-1 flex-row items-center gap-3 py-2 active:opacity-60"
 			>
-				{icon && <Icon as={icon} tone="link" />}
+				<LeadingIcon as={icon} tone="link" />
 				<View className="flex-1">
 					<Text>{label}</Text>
 					{description ? (

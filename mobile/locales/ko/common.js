@@ -33,7 +33,7 @@ export default {
 		message: '이 기기에 저장되지 않은 정보입니다. 다시 연결되면 불러옵니다.',
 	},
 	discard: {
-		title: '입력을 그만두시겠어요?',
+		title: '입력을 그만두시겠습니까?',
 		message: '입력하신 내용은 저장되지 않습니다.',
 		confirm: '그만두기',
 		keep: '계속 입력',
