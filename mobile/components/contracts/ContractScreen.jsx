@@ -24,13 +24,7 @@ function Notice({ contract: { id, status, overdueAmount, happyCallState } }) {
 		);
 	}
 	if (status !== 'active' || overdueAmount === 0) return null;
-	return (
-		<Banner
-			tone="danger"
-			message={t('overdueNotice', { amount: overdueAmount })}
-			href={`/premiums?contractId=${id}`}
-		/>
-	);
+	return <Banner tone="danger" message={t('overdueNotice')} href={`/premiums?contractId=${id}`} />;
 }
 
 function Coverages({ contract: { coverages, insured } }) {
@@ -93,6 +87,12 @@ function Details({ contract }) {
 					[
 						t('nextPayment'),
 						nextDueDate && `${format.date(nextDueDate)} · ${format.won(contract.nextPremium)}`,
+					],
+					[
+						t('overdue'),
+						contract.status !== 'terminated' &&
+							contract.overdueAmount > 0 &&
+							format.won(contract.overdueAmount),
 					],
 					[t('debitAccount'), isPaying && (debitLabel(contract, format.language) || t('noDebitAccount'))],
 					[t('debitDay'), isPaying && contract.debitDay && t('dayOfMonth', { day: contract.debitDay })],

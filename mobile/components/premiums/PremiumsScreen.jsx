@@ -30,7 +30,11 @@ function MonthPicker({ instalments, count, onCount, disabled }) {
 				{t(`status.${statusOf(one)}`, { date: one.dueDate })}
 			</Text>
 		),
-		trailing: format.won(one.amount),
+		trailing: (
+			<Text variant="heading" maxScale={1.5}>
+				{format.won(one.amount)}
+			</Text>
+		),
 		disabled,
 	}));
 	const ticked = options.slice(0, count).map(({ value }) => value);

@@ -7,7 +7,7 @@ export default {
 	switch: 'Switch contract',
 	dueOn: 'Due {{date, date}}',
 	overdue: 'Overdue',
-	overdueNotice: '{{amount, won}} is overdue. Please pay it to keep your cover.',
+	overdueNotice: 'A premium is overdue. Please pay it to keep your cover.',
 	askToReinstate: 'Chat about reinstating it',
 	coverages: 'Coverages',
 	sumInsured: 'Sum insured',

@@ -7,7 +7,7 @@ export default {
 	switch: '다른 계약 선택',
 	dueOn: '{{date, date}} 납입 예정',
 	overdue: '미납 보험료',
-	overdueNotice: '보험료 {{amount, won}}이 미납되었습니다. 보장이 유지되도록 납입해 주세요.',
+	overdueNotice: '미납된 보험료가 있습니다. 보장이 유지되도록 납입해 주세요.',
 	askToReinstate: '부활 상담하기',
 	coverages: '보장 내용',
 	sumInsured: '가입금액',
