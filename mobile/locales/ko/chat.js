@@ -13,7 +13,7 @@ export default {
 	hours: '상담 시간: {{days}} {{opensAt}}–{{closesAt}} (공휴일 제외)',
 	marks: { waiting: '전송 대기', sent: '보냄', read: '읽음', refused: '전송 실패' },
 	notSent: '보내지 못했습니다. {{reason}}',
-	empty: { title: '무엇을 도와드릴까요?', message: '보장, 계약, 보험금 청구에 대해 물어보세요.' },
+	empty: { title: '무엇을 도와드릴까요?', message: '보장, 계약, 보험금 청구에 대해 문의해 주세요.' },
 	offline: {
 		title: '메시지는 미리 쓰실 수 있습니다',
 		message: '인터넷에 연결되면 메시지를 보내고 대화를 불러옵니다.',
@@ -27,7 +27,7 @@ export default {
 	},
 	attach: {
 		title: '첨부',
-		photoHint: '고르시면 바로 전송됩니다. 신분증이나 진료 기록은 채팅으로 보내지 마세요.',
+		photoHint: '고르시면 바로 전송됩니다. 신분증이나 진료 기록은 채팅으로 보내지 말아 주세요.',
 		thisFile: '선택한 파일',
 		noRoom: '사진을 기기에 저장하지 못했습니다. 저장 공간을 확보한 뒤 다시 시도해 주세요.',
 		share: '공유',

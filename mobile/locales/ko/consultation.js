@@ -3,7 +3,7 @@ export default {
 	titleOne: '상담 상세',
 	talk: '전문가 상담 신청',
 	emptyTitle: '상담 내역이 없습니다',
-	emptyMessage: '편한 시간에 전화나 채팅으로 전문가와 함께 보장을 살펴보세요.',
+	emptyMessage: '편한 시간에 전화나 채팅으로 전문가와 함께 보장을 살펴보실 수 있습니다.',
 	openChat: '채팅으로 문의하기',
 	joinChat: '채팅 상담 입장',
 	bookAgain: '다시 신청하기',
@@ -44,7 +44,7 @@ export default {
 	},
 	booking: {
 		fromReport: '{{date}}에 진단한 {{name}} 님의 보고서로 상담합니다.',
-		noReportTitle: '보장 진단부터 받아 보시겠어요?',
+		noReportTitle: '보장 진단을 먼저 받아 보시겠습니까?',
 		noReportMessage: '보고서가 있으면 전문가가 미리 살펴봅니다. 없어도 신청하실 수 있습니다.',
 		channel: '상담 방법',
 		channelHint: { call: '등록된 휴대폰 번호로 전화드립니다.', chat: '이 앱의 채팅 상담에서 진행합니다.' },
@@ -120,7 +120,7 @@ export default {
 	},
 	cancel: {
 		action: '상담 취소',
-		title: '상담을 취소하시겠어요?',
+		title: '상담을 취소하시겠습니까?',
 		message: '예약 시간이 해제되고, 첨부한 보고서의 공유도 종료됩니다.',
 		confirm: '취소하기',
 		keep: '예약 유지',
@@ -133,7 +133,7 @@ export default {
 		loadFailed: '이 보고서의 상담 내역을 불러오지 못했습니다.',
 	},
 	rating: {
-		question: '상담은 어떠셨나요?',
+		question: '상담은 어떠셨습니까?',
 		yours: '남기신 평가',
 		stars: '5점 만점에 {{count}}점',
 		scores: { 1: '매우 불만족', 2: '불만족', 3: '보통', 4: '만족', 5: '매우 만족' },
