@@ -19,6 +19,9 @@ export const useHome = () => useQuery(homeQuery);
 /** Starts the request before the screen exists, so that the two overlap. */
 export const prefetchHome = () => queryClient.prefetchQuery(homeQuery);
 
+/** The server's time of the Home that is on show, if one has loaded. */
+export const homeLoadedAt = () => queryClient.getQueryData(homeKey)?.asOf;
+
 /** Home stays mounted behind other screens, so coming back to it has to ask for this. */
 export function refreshHomeIfStale() {
 	queryClient.refetchQueries({ queryKey: homeKey, stale: true }, { cancelRefetch: false });

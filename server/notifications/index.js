@@ -8,6 +8,31 @@ import { NOTIFICATION_FIELDS, announceChange } from './notify.js';
 // The app names the newest one that it showed, so that one arriving meanwhile stays unread.
 const readAllSchema = z.object({ upTo: instantField });
 
+/**
+ * The app opens its socket after it has drawn Home, and says how old that Home is. News from between the two
+ * is announced now, which spares every other start a second request.
+ */
+export function sockets(socket, ctx) {
+	const { userId } = socket.data;
+	if (!userId) return;
+	socket.once('notification:since', async (instant) => {
+		if (!instantField.safeParse(instant).success) return;
+		try {
+			const missed = await ctx.db
+				.selectFrom('notifications')
+				.select('area')
+				.distinct()
+				.where('userId', '=', userId)
+				.where('createdAt', '>', new Date(instant))
+				.execute();
+			if (missed.length > 0)
+				announceChange(ctx, ctx.db, userId, [...missed.map(({ area }) => area), 'notifications']);
+		} catch (error) {
+			ctx.log.error({ err: error }, 'catching up on notifications failed');
+		}
+	});
+}
+
 export function routes(app, ctx) {
 	async function markRead(userId, isChosen) {
 		await ctx.db

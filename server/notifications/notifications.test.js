@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
 import { after, test } from 'node:test';
 import { giveConsent } from '../consents/consents.js';
 import { eventually } from '../testing/helpers.js';
@@ -67,6 +68,16 @@ test('a change that is rolled back notifies nobody', async () => {
 
 	await eventually(() => assert.deepEqual(eventsOf(pushed), ['kept']));
 	assert.deepEqual(eventsOf(await inboxOf(customer)), ['kept']);
+});
+
+test('news from between loading Home and connecting is announced on connecting', async () => {
+	const customer = await server.addCustomer();
+	const { asOf } = await customer.ok.get('/home');
+	await send(customer, 'claims', 'paid');
+
+	const socket = await server.connect(customer);
+	socket.emit('notification:since', asOf);
+	assert.deepEqual(await once(socket, 'data:changed'), [{ areas: ['claims', 'notifications'] }]);
 });
 
 test('reading one lowers the unread count, and another customer cannot read it', async () => {

@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import { useShownWon } from '@/hooks/useShownWon';
+import { useTheme } from '@/hooks/useTheme';
 
 const LOOKS = {
 	consultationToday: { icon: Headset, tone: 'success' },
@@ -31,6 +32,7 @@ export const isKnownNeed = ({ kind }) => kind in LOOKS;
 export function NeedRow({ need: { kind, link, params }, action }) {
 	const { t } = useTranslation('home');
 	const format = useFormat();
+	const { isLarge } = useTheme();
 	const won = useShownWon();
 	const { amount, month, title, channel, dueDate, incidentDate } = params;
 	const values = {
@@ -45,6 +47,7 @@ export function NeedRow({ need: { kind, link, params }, action }) {
 			{...LOOKS[kind]}
 			title={t(`needs.${kind}.title`, values)}
 			subtitle={t(`needs.${kind}.detail`, { ...values, context: (dueDate ?? incidentDate) && 'dated' })}
+			className={isLarge ? 'py-2.5' : undefined}
 			href={link}
 			action={action}
 		/>

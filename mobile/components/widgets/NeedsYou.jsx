@@ -34,7 +34,9 @@ export function NeedsYou({ saysAllClear, ...lists }) {
 	const endSnooze = useEndSnooze();
 	const needs = lists.needs.filter(isKnownNeed);
 	const snoozed = lists.snoozed.filter(isKnownNeed);
-	const first = needs.filter(({ urgent }, index) => urgent || index < SHOWN_AT_FIRST);
+	// A button that hides one row would take as much room as the row.
+	const room = needs.length > SHOWN_AT_FIRST + 1 ? SHOWN_AT_FIRST : needs.length;
+	const first = needs.filter(({ urgent }, index) => urgent || index < room);
 
 	function putOff(id) {
 		const undo = { label: t('needs.undo'), onPress: () => endSnooze.mutate(id, showFailure) };

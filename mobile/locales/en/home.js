@@ -26,7 +26,7 @@ export default {
 			detail: '{{startsAt, relativeDay}} at {{startsAt, time}} · {{title}}',
 		},
 		docsRequested: {
-			title: 'Send the documents we asked for',
+			title: 'Send more documents',
 			detail: 'Claim {{claimNumber}}',
 			detail_dated: 'Claim {{claimNumber}} · by {{dueDate, date}}',
 		},
@@ -141,9 +141,9 @@ export default {
 		},
 		screeningDue: {
 			title: '{{title}} is due',
-			why: 'For your age, by {{dueDate, date}}. We can book it for you',
+			why: 'Advised at your age · by {{dueDate, date}}',
 		},
-		explore: { title: 'Health help, at any hour', why: 'Ask a nurse, or let us book a hospital for you' },
+		explore: { title: 'Apply for health help any time', why: 'Ask a nurse, or have a visit booked' },
 	},
 	sort: { up: 'Move {{name}} up', down: 'Move {{name}} down' },
 	menuEditor: {

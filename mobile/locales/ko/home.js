@@ -126,8 +126,8 @@ export default {
 			why_other: '{{count}}일 연속 기록 중입니다',
 		},
 		screeningDue: {
-			title: '{{title}} 대상입니다',
-			why: '연령 기준 {{dueDate, date}}까지 · 예약을 도와 드립니다',
+			title: '{{title}}, 올해 받으세요',
+			why: '검진 대상 연령 · {{dueDate, date}}까지',
 		},
 		explore: { title: '헬스케어는 언제든 신청하세요', why: '간호사 건강 상담부터 병원 예약까지' },
 	},
