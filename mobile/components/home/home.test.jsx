@@ -12,7 +12,7 @@ const server = serverForTests();
 
 const fontSizeOf = (text) => StyleSheet.flatten(screen.getByText(text).props.style).fontSize;
 const flip = async (label) => userEvent.press(await screen.findByText(label));
-const pinsOf = async (loginId) => (await (await server.as(loginId)).get('/me/preferences')).pinnedMenus;
+const savedFor = async (loginId) => (await server.as(loginId)).get('/me/preferences');
 
 beforeEach(() => Object.assign(centre, { status: 'undetermined', answer: 'granted', banners: [] }));
 
@@ -43,8 +43,7 @@ test('acceptance check 8: large text enlarges Home, lists its menus in one colum
 	expect(await within(screen.getByLabelText('Pinned menus')).findByText('Policy loan')).toBeOnTheScreen();
 	expect(screen.queryByText('Loan')).toBeNull();
 	expect(fontSizeOf('No contracts yet')).toBeCloseTo(before * 1.3);
-	const account = await server.as(loginId);
-	await waitFor(async () => expect((await account.get('/me/preferences')).largeText).toBe(true));
+	await waitFor(async () => expect((await savedFor(loginId)).largeText).toBe(true));
 });
 
 test('Home is drawn from the cache without a connection, where amounts can still be hidden', async () => {
@@ -80,7 +79,7 @@ test('pins move by button, are saved in order, and stop at eight', async () => {
 	await tap('Pin Coverage analysis', 'switch');
 	expect(await screen.findByText(/You can pin up to 8/)).toBeOnTheScreen();
 	const saved = ['premium', 'claims', 'loan', 'certificates', 'contracts', 'health', 'chat', 'happyCall'];
-	await waitFor(async () => expect(await pinsOf(loginId)).toEqual(saved));
+	await waitFor(async () => expect((await savedFor(loginId)).pinnedMenus).toEqual(saved));
 });
 
 test('a hidden widget leaves Home', async () => {
@@ -103,7 +102,7 @@ test('a menu in frequent use is offered, and pinned only on a tap', async () => 
 	await tap(/Personal details/);
 	const account = await server.as(loginId);
 	await waitFor(async () => expect((await account.get('/home')).suggestedMenus).toEqual(['profile']));
-	expect(await pinsOf(loginId)).not.toContain('profile');
+	expect((await savedFor(loginId)).pinnedMenus).not.toContain('profile');
 
 	await restartApp();
 	await tap('Pin Personal details');
@@ -112,7 +111,8 @@ test('a menu in frequent use is offered, and pinned only on a tap', async () => 
 });
 
 test('the test button raises a banner that opens Claims, unless claim updates are off', async () => {
-	await renderApp({ as: await server.addCustomer(), path: '/settings' });
+	const loginId = await server.addCustomer();
+	await renderApp({ as: loginId, path: '/settings' });
 	await tap('Allow notifications');
 	await waitFor(() => expect(screen.queryByText('Allow notifications')).toBeNull());
 	await tap('Send a test notification');
@@ -121,7 +121,7 @@ test('the test button raises a banner that opens Claims, unless claim updates ar
 	);
 
 	await flip('Claim updates');
-	await waitFor(() => expect(screen.getByLabelText('Claim updates').props.value).toBe(false));
+	await waitFor(async () => expect((await savedFor(loginId)).notifyPrefs.claims).toBe(false));
 	await tap('Send a test notification');
 	expect(await screen.findByText(/Switch those on first/)).toBeOnTheScreen();
 	expect(centre.banners).toHaveLength(1);

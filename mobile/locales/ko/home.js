@@ -1,5 +1,5 @@
 export default {
-	greeting: { morning: '좋은 아침입니다', afternoon: '안녕하세요', evening: '편안한 저녁 되세요' },
+	greeting: { morning: '좋은 아침입니다', afternoon: '안녕하세요', evening: '편안한 저녁입니다' },
 	welcome: '{{name}} 고객님',
 	inboxUnread: '알림함, 읽지 않은 알림 {{count}}건',
 	askInChat: '채팅으로 문의하기',
@@ -43,19 +43,19 @@ export default {
 		premiumDueSoon: { title: '{{dueDate, date}} 보험료 납입 예정', detail: '{{amount}} · {{productName}}' },
 		happyCall: { title: '새 계약을 확인해 주세요', detail: '해피콜 5문항 · {{productName}}' },
 		draftToResume: {
-			title: '청구를 이어서 작성하세요',
+			title: '작성 중인 청구가 있습니다',
 			detail: '{{step}}단계 작성 중',
 			detail_dated: '사고일 {{incidentDate, date}} · {{step}}단계 작성 중',
 		},
 	},
-	empty: { title: '아직 계약이 없습니다', message: '이미 가입하셨나요? 고객님 명의의 계약을 찾아 드립니다.' },
+	empty: { title: '아직 계약이 없습니다', message: '이미 가입하셨다면 고객님 명의의 계약을 찾아 드립니다.' },
 	find: {
 		title: '내 보험 찾기',
 		found_other: '계약 {{count}}건을 찾았습니다',
 		foundDetail: '이제 홈에서 계약을 확인하실 수 있습니다.',
 		none: '당사에 가입하신 계약이 없습니다',
 		noneDetail: '본인 인증 정보로 조회했습니다. 최근에 가입하셨다면 며칠 뒤 다시 조회해 주세요.',
-		others: '다른 보험사에 가입하셨나요?',
+		others: '다른 보험사 계약도 확인해 드립니다',
 		othersDetail: '동의하시면 다른 보험사의 계약도 한곳에서 보실 수 있습니다.',
 		connect: '다른 보험사 조회하기',
 		seeOthers: '전체 보장 보기',
@@ -66,7 +66,7 @@ export default {
 		edit: '편집',
 		others: '다른 서비스',
 		pin: '{{name}} 고정',
-		none: '고정한 메뉴가 없습니다. 아래에서 서비스를 추가해 보세요.',
+		none: '고정한 메뉴가 없습니다. 아래에서 서비스를 추가해 주세요.',
 		full: '메뉴는 {{max}}개까지 고정할 수 있습니다. 먼저 하나를 해제해 주세요.',
 	},
 	frequent: {
@@ -121,15 +121,15 @@ export default {
 		title: '헬스케어',
 		openApplication: { title: '{{title}}', why: '신청하신 서비스가 진행 중입니다 · {{state}}' },
 		checkIn: {
-			title: '오늘의 건강을 기록해 보세요',
+			title: '오늘의 건강을 기록해 주세요',
 			why_zero: '오늘은 아직 기록이 없습니다',
 			why_other: '{{count}}일 연속 기록 중입니다',
 		},
 		screeningDue: {
-			title: '{{title}}, 올해 받으세요',
+			title: '올해 {{title}} 대상입니다',
 			why: '검진 대상 연령 · {{dueDate, date}}까지',
 		},
-		explore: { title: '헬스케어는 언제든 신청하세요', why: '간호사 건강 상담부터 병원 예약까지' },
+		explore: { title: '헬스케어를 언제든 신청해 주세요', why: '간호사 건강 상담부터 병원 예약까지' },
 	},
 	sort: { up: '{{name}} 위로 이동', down: '{{name}} 아래로 이동' },
 	menuEditor: {
@@ -145,13 +145,13 @@ export default {
 	},
 	search: {
 		title: '서비스 검색',
-		field: '무엇을 찾으시나요?',
+		field: '검색어를 입력해 주세요',
 		hint: '서비스 이름은 물론, 평소 쓰시는 말이나 초성으로도 찾을 수 있습니다.',
 		examples: '병원비,연말정산,대출,주소,큰 글씨,ㅂㅎㄱ',
 		results: '검색 결과',
 		matched: '‘{{word}}’ 관련',
 		none: '찾으시는 서비스가 없습니다',
-		noneDetail: '다른 말로 검색하거나 전체 서비스에서 찾아보세요.',
+		noneDetail: '다른 말로 검색하거나 전체 서비스에서 찾아 주세요.',
 		browse: '전체 서비스 보기',
 	},
 	more: {
