@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
+import { useFiledClaims, useSavedDrafts } from '@/api/claims';
 import { toast } from '@/components/ui/toast';
 import { useOnline } from '@/hooks/useOnline';
 import { recoverPick, unmaskedCard } from '@/lib/claims/photos';
@@ -27,6 +28,9 @@ function selectOutbox(state) {
 export default function ClaimDraftSync() {
 	const online = useOnline();
 	const outbox = useSelector(selectOutbox);
+	// Keeps both lists stored, so that they open offline even if the Claims tab was never visited.
+	useFiledClaims();
+	useSavedDrafts();
 
 	useEffect(() => {
 		const ids = JSON.parse(outbox).map(([id]) => id);

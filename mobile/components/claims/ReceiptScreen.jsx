@@ -1,8 +1,10 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClaim } from '@/api/claims';
 import { Button, Card, EmptyState, QueryView, Screen, Text } from '@/components/ui';
+import { hideToast } from '@/components/ui/toast';
 import { useClaimText } from './useClaimText';
 
 export function ReceiptScreen() {
@@ -10,6 +12,10 @@ export function ReceiptScreen() {
 	const { id } = useLocalSearchParams();
 	const query = useClaim(id);
 	const { line } = useClaimText();
+	// The submission's own notification would cover this screen to say the same.
+	useEffect(() => {
+		hideToast();
+	}, [query.dataUpdatedAt]);
 	return (
 		<Screen
 			title={t('title')}

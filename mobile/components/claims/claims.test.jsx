@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { api } from '@/api/client';
 import { ApiError } from '@/api/errors';
+import { queryClient } from '@/api/queryClient';
 import { unsentWork } from '@/lib/claims/drafts';
 import { formats } from '@/lib/i18n';
 import { fill, renderApp, restartApp, serverForTests, tap } from '@/testing/app';
@@ -297,8 +298,8 @@ test('a request for documents is answered from the claim, which also opens offli
 	await move('reviewing');
 	await move('docsRequested', { message: '진료확인서를 보내 주세요.' });
 
-	await renderApp({ as: 'demo', path: '/claims' });
-	await sees('Documents needed');
+	await renderApp({ as: 'demo' });
+	await waitFor(() => expect(queryClient.getQueryData(['claims', 'filed'])).toBeDefined());
 	await setOnline(false);
 	await restartApp({ path: '/claims' });
 	await tap(/Outpatient/);
