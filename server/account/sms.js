@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 // Korean first, with the gist in English. The app's language is not known to the server.
 const TEXTS = {
 	code: ({ code }) =>
-		`인증번호는 [${code}]입니다. 3분 안에 입력해 주세요. 누구에게도 알려주지 마세요. (Verification code)`,
+		`인증번호는 [${code}]입니다. 3분 안에 입력해 주세요. 타인에게 알려 주시면 안 됩니다. (Verification code)`,
 	mobileChanged: () =>
 		'휴대폰 번호가 변경되었습니다. 직접 변경하지 않으셨다면 바로 고객센터로 연락해 주세요. (Your mobile number was changed)',
 	passwordChanged: () =>

@@ -64,14 +64,17 @@ export function stopSession() {
 	return inTurn(closeAccountData);
 }
 
+/** Someone else signs in over a locked account. It keeps its encrypted work, but loses its screens and its way in. */
+async function setAccountAside() {
+	session.update({ status: 'signedOut', user: null });
+	// The navigator drops their history only if it is drawn once as signed out.
+	await Promise.all([dropBiometrics(), new Promise((resolve) => setTimeout(resolve))]);
+}
+
 /** Opens the app on the server's reply to a sign-in. */
 export const enterSession = ({ user: { largeText, ...user }, sessionId, ...tokens }) =>
 	inTurn(async () => {
-		if (record().userId !== user.id) {
-			// Someone else's locked account keeps its encrypted work, but loses its screens and its way in.
-			session.update({ status: 'signedOut', user: null });
-			await dropBiometrics();
-		}
+		if (record().userId && record().userId !== user.id) await setAccountAside();
 		replaceCredentials();
 		await Promise.all([retire('sessionId'), openAccountData(user.id)]);
 		markInput();

@@ -13,7 +13,7 @@ export default {
 	signIn: {
 		title: '로그인',
 		headline: '내 보험을 한눈에',
-		message: '보장 확인부터 보험금 청구, 건강 관리까지 한곳에서 이용하세요.',
+		message: '보장 확인부터 보험금 청구, 건강 관리까지 한곳에서 이용하실 수 있습니다.',
 		submit: '로그인',
 		largeText: '큰 글씨',
 	},
@@ -97,7 +97,7 @@ export default {
 		enablePrompt: '생체 인증 로그인 등록',
 		unlockPrompt: '생체 인증으로 로그인',
 		revoke: '해제',
-		revokeTitle: '{{name}} 기기를 해제할까요?',
+		revokeTitle: '{{name}} 기기를 해제하시겠습니까?',
 		revokeMessage: '해당 기기에서 로그아웃되며, 다음에는 비밀번호로 로그인해야 합니다.',
 	},
 	signOut: {
