@@ -37,6 +37,7 @@ export default {
 		addDate: '날짜 추가',
 		removeDate: '{{date}} 삭제',
 		addPerson: '가족 추가',
+		firstProblem: '먼저 확인할 항목: {{label}}',
 		send: '신청서 보내기',
 		join: '프로그램 시작하기',
 		draftKept: '작성 중인 신청서가 있어요',
@@ -182,6 +183,7 @@ export default {
 		hours: '{{hours}}시간',
 		minutes: '{{minutes}}분',
 		thousands: '{{thousands}}천',
+		tenThousands: '{{tenThousands}}만',
 	},
 	checkIn: {
 		today: '오늘 기록하기',

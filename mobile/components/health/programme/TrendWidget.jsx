@@ -48,10 +48,20 @@ function axisLabels(points, format) {
 	);
 }
 
-const describePeriod = ({ from, to, points }, format) =>
-	[from, to]
-		.map((date) => (isMonth(points[0]) ? format.month(date.slice(0, 7)) : format.date(date)))
-		.join(' – ');
+function describePeriod({ from, to, points }, format) {
+	if (isMonth(points[0])) return `${format.month(from.slice(0, 7))} – ${format.month(to.slice(0, 7))}`;
+	const year = to.slice(0, 4) !== format.today().slice(0, 4);
+	return `${format.date(from, { year })} – ${format.date(to, { year: year && to.slice(0, 4) !== from.slice(0, 4) })}`;
+}
+
+/** Korean counts in ten thousands and English in thousands, so the text is given both. */
+function briefNumber(t, value) {
+	if (value < 1000) return String(value);
+	return t(value < 10_000 ? 'units.thousands' : 'units.tenThousands', {
+		thousands: value / 1000,
+		tenThousands: value / 10_000,
+	});
+}
 
 /** The period's average, or the value of the point that was tapped, above its chart. */
 function Trend({ trend: { points, averages }, metric, goals }) {
@@ -62,10 +72,6 @@ function Trend({ trend: { points, averages }, metric, goals }) {
 		isMonth(span) ? format.month(span.from.slice(0, 7)) : format.date(span.from, { weekday: true });
 	const point = points[selected];
 	const goal = describeMetric(text, metric, goals);
-	const formatTick = (value) =>
-		value >= 1000
-			? t('units.thousands', { thousands: value / 1000, value: format.number(value) })
-			: String(value);
 
 	if (!describeMetric(text, metric, averages)) {
 		return (
@@ -96,7 +102,7 @@ function Trend({ trend: { points, averages }, metric, goals }) {
 			<TrendChart
 				{...chartOf(text, metric, points, goals, nameOf)}
 				labels={axisLabels(points, format)}
-				formatTick={formatTick}
+				formatTick={(value) => briefNumber(t, value)}
 				selected={selected}
 				onSelect={(index) => setSelected(index === selected ? null : index)}
 			/>
