@@ -6,7 +6,8 @@ const seq = z
 	.int()
 	.min(0)
 	.max(2 ** 31 - 1);
-const clientId = lineField(64);
+// Without one, a message that is sent again is stored again.
+const clientId = lineField(64).optional();
 
 export const messageTextField = textField(MAX_MESSAGE_LENGTH);
 

@@ -65,6 +65,18 @@ test('messages, typing and read marks pass both ways, and the queue follows who 
 	assert.doesNotMatch(server.logs.join(''), /질문|답변/);
 });
 
+test('a client that knows only the event names is heard, and is told of a refusal', async () => {
+	const { socket } = await openChat();
+	socket.emit('thread:join');
+	for (const seq of [1, 2]) {
+		socket.emit('message:send', { text: '안녕하세요' });
+		assert.equal((await next(socket, 'message:new')).seq, seq);
+	}
+	socket.emit('message:send', { text: '가'.repeat(2001) });
+	const { event, error } = await next(socket, 'refused');
+	assert.deepEqual([event, error.code], ['message:send', 'message_too_long']);
+});
+
 test('unread replies bring one notification, and replies read at once bring none', async () => {
 	const { customer, socket, path } = await openChat();
 	async function notificationsAfter(replies, readSeq) {
@@ -197,13 +209,14 @@ test('1,000 messages across forced disconnects arrive once each, in order', asyn
 	await checkThousandMessages(socket, await server.connect(desk, RECONNECTING), threadId);
 });
 
-test('the command line chats live, and a customer’s text cannot steer the terminal', async () => {
+test('the command line chats live, refuses a huge line, and a customer’s text cannot steer the terminal', async () => {
 	const { customer, send, threadId, path } = await openChat();
 	await send('a', { text: '안녕\u001b[2J하세요' });
 	const live = await server.staffCli('consultant', ['chat', 'live', threadId], {
-		input: '첫째\r\n\r\n둘째\r\n',
+		input: `첫째\r\n\r\n${'가'.repeat(40_000)}\r\n둘째\r\n`,
 	});
-	assert.equal(live.code, 0, live.stderr);
+	assert.equal(live.code, 1);
+	assert.match(live.stderr, /Not sent: A message may have 2000 characters/);
 	assert.match(live.stdout, /Customer: 안녕�\[2J하세요\n.*한도현: 첫째\n.*한도현: 둘째\n$/);
 	assert.deepEqual(
 		(await customer.ok.get(`${path}/messages`)).items.map(({ sender }) => sender),

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { MAX_MESSAGE_LENGTH, MESSAGES_PER_PAGE } from '../../domain/chat/messages.js';
 import { nameForCustomers } from '../consultation/experts.js';
@@ -102,7 +103,7 @@ export function postMessage(ctx, threadId, { userId, staff }, content) {
 		// Sharing takes the customer's lock, which always comes before any other.
 		if (content.diagnosisId) await lockCustomer(tx, userId);
 		const thread = await findThread(tx, threadId, { lock: true });
-		const key = { threadId, senderId: userId ?? staff.id, clientId: content.clientId };
+		const key = { threadId, senderId: userId ?? staff.id, clientId: content.clientId ?? randomUUID() };
 		const earlier = await findEarlier(ctx, tx, key, content);
 		if (earlier) return earlier;
 

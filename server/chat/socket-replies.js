@@ -15,12 +15,14 @@ function describeFailure(ctx, error) {
 /**
  * Returns `answer(event, parse, handle)`. A socket's events are handled one at a time, so that its messages
  * keep their order. Each is acknowledged with the result, or with `{ error: { code, message, retry } }`.
+ * A client that asked for no acknowledgement hears of a refusal as a `refused` event.
  */
 export function answerEvents(socket, ctx) {
 	const inTurn = pLimit(1);
 	return (event, parse, handle) =>
 		socket.on(event, async (...args) => {
-			const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : () => {};
+			const tellRefusal = ({ error }) => error && socket.emit('refused', { event, error });
+			const acknowledge = typeof args.at(-1) === 'function' ? args.pop() : tellRefusal;
 			try {
 				const input = parse(args[0] ?? {});
 				if (inTurn.pendingCount >= MAX_WAITING_EVENTS) throw rateLimited(1);

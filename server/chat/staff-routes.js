@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { readSchema, staffMessageSchema } from '../../domain/chat/schemas.js';
 import { choiceField, lineField, optional } from '../../domain/fields.js';
@@ -65,7 +64,8 @@ export function staffRoutes(app, ctx) {
 		onThread('Reply in a thread', { body: replySchema }),
 		async ({ params, body, headers, staff }, reply) => {
 			// A message is stored once per client id, which does the work of the Idempotency-Key.
-			const clientId = body.clientId ?? ctx.vault.digest(headers['idempotency-key'] ?? randomUUID());
+			const key = headers['idempotency-key'];
+			const clientId = body.clientId ?? (key ? ctx.vault.digest(key) : undefined);
 			const content = parseMessage(staffMessageSchema, { text: body.text, clientId });
 			return reply.code(201).send(await postMessage(ctx, params.id, { staff }, content));
 		},

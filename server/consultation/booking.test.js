@@ -207,7 +207,7 @@ test('the command line adds an expert, and works a request from the queue to its
 		cli('consultations', 'report', id),
 	]);
 	assert.match(queue.stdout, new RegExp(`${id} +2027-01-06 11:00 +call +requested +문의자 +shared`));
-	assert.match(report.stdout, /Cancer/);
+	assert.match(report.stdout, /Report for +문의자\nFindings .*gap:cancer.*Cancer/s);
 	assert.equal((await customer.post(`/consult-requests/${id}/rating`, { score: 5 })).status, 409);
 
 	await cli('consultations', 'confirm', id);

@@ -37,6 +37,14 @@ export async function endShare(ctx, tx, userId, id) {
 	await dropUnusedConsent(ctx, tx, userId);
 }
 
+/** The customer means the report, so its other shares, such as one made in chat, end as well. */
+export async function withdrawShare(ctx, tx, userId, id) {
+	await lockCustomer(tx, userId);
+	const { diagnosisId } = await findOwned(tx, 'reportShares', id, userId);
+	await endStandingShares(ctx, tx, userId).where('diagnosisId', '=', diagnosisId).execute();
+	await dropUnusedConsent(ctx, tx, userId);
+}
+
 async function dropUnusedConsent(ctx, tx, userId) {
 	const standing = await tx
 		.selectFrom('reportShares')

@@ -10,7 +10,7 @@ import { takeRate } from '../core/rates.js';
 import { idParams } from '../core/validation.js';
 import { attach, book, cancel, rate, requireStatus, reschedule } from './booking.js';
 import { presentToCustomer, readRequest, selectRequests } from './records.js';
-import { endShare, readShare } from './report-shares.js';
+import { readShare, withdrawShare } from './report-shares.js';
 import { listFreeSlots } from './slots.js';
 
 const CHANGES_PER_HOUR = 120;
@@ -117,10 +117,10 @@ export function routes(app, ctx) {
 
 	app.post(
 		'/report-shares/:id/withdraw',
-		{ schema: { summary: 'Stop sharing a report', params: idParams } },
+		{ schema: { summary: 'Stop sharing a report, wherever it was shared', params: idParams } },
 		({ params, userId }) =>
 			ctx.transact(async (tx) => {
-				await endShare(ctx, tx, userId, params.id);
+				await withdrawShare(ctx, tx, userId, params.id);
 				return readShare(tx, userId, params.id);
 			}),
 	);

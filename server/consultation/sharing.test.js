@@ -48,6 +48,15 @@ test('without the report, the expert gets the name, topics and question, and a n
 	assert.equal((await desk.ok.get(`/consult-requests/${id}`)).customer.mobile, customer.user.mobile);
 });
 
+test('stopping one share of a report stops the one made in chat too', async () => {
+	const { customer, diagnosisId, request } = await bookFromReport();
+	const socket = await server.connect(customer);
+	const { message } = await socket.emitWithAck('message:send', { diagnosisId });
+	await customer.ok.post(`/report-shares/${request.shareId}/withdraw`);
+	assert.equal((await desk.get(`/report-shares/${message.shareId}`)).body.code, 'sharing_ended');
+	assert.deepEqual(await consentsOf(customer), []);
+});
+
 test('the customer sees each opening of the report, and can stop and resume sharing it', async () => {
 	const { customer, diagnosisId, request } = await bookFromReport();
 	const share = `/report-shares/${request.shareId}`;

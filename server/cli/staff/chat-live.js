@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { clearLine, createInterface, cursorTo } from 'node:readline';
 import { io } from 'socket.io-client';
+import { MAX_MESSAGE_LENGTH } from '../../../domain/chat/messages.js';
 import { ask, followThread, sendInOrder } from '../../../domain/chat/protocol.js';
+import { messageTextField } from '../../../domain/chat/schemas.js';
 import { UsageError } from '../../core/errors.js';
 import { printable } from '../output.js';
 import { koreanTime } from './consultation.js';
@@ -54,6 +56,10 @@ export async function chatLive(api, threadId) {
 		if (terminal && isInputOpen) input.prompt(true);
 	}
 	const notice = (text) => show(printable(`-- ${text}`), console.error);
+	function refuse(reason) {
+		notice(`Not sent: ${reason}`);
+		process.exitCode = 1;
+	}
 
 	const following = followThread(socket, {
 		threadId,
@@ -74,8 +80,7 @@ export async function chatLive(api, threadId) {
 		next: () => queue[0],
 		onSent: () => queue.shift() && endIfDone(),
 		onRefused(_queued, error) {
-			notice(`Not sent: ${error.message}`);
-			process.exitCode = 1;
+			refuse(error.message);
 			queue.shift();
 			endIfDone();
 		},
@@ -95,7 +100,11 @@ export async function chatLive(api, threadId) {
 	socket.io.on('reconnect', () => notice('Connected again.'));
 
 	input.on('line', (text) => {
-		if (text.trim()) queue.push({ threadId, clientId: randomUUID(), text });
+		const { data, error } = messageTextField.safeParse(text);
+		if (data) queue.push({ threadId, clientId: randomUUID(), text: data });
+		// Refused here, because the server hangs up on a huge packet and it would be sent again for ever.
+		else if (error.issues[0].message === 'too_long')
+			refuse(`A message may have ${MAX_MESSAGE_LENGTH} characters at most.`);
 		outbox.wake();
 	});
 	input.on('close', () => {

@@ -2,6 +2,7 @@ import { InvalidArgumentError, Option } from 'commander';
 import { EXPERT_FIELDS, consultationStates } from '../../../domain/consultation/requests.js';
 import { readShifts } from '../../../domain/consultation/weekly-hours.js';
 import { seoulDate, seoulTime } from '../../../domain/dates.js';
+import { dateField } from '../../../domain/fields.js';
 import { UsageError } from '../../core/errors.js';
 import { formatReport } from '../report-text.js';
 import { formatTable } from '../output.js';
@@ -18,6 +19,13 @@ function collectShifts(text, earlier = []) {
 	const shifts = text === 'none' ? [] : readShifts(text);
 	if (!shifts) throw new InvalidArgumentError('Write days and hours, such as "mon-fri 09:00-12:00".');
 	return [...earlier, ...shifts];
+}
+
+function collectDaysOff(text, earlier = []) {
+	if (text === 'none') return earlier;
+	const { data: date } = dateField.safeParse(text);
+	if (!date) throw new InvalidArgumentError('Write a date, such as 2027-03-02.');
+	return [...earlier, date];
 }
 
 function describeShifts(shifts) {
@@ -58,7 +66,12 @@ export const languageOption = () =>
 
 export async function printSharedReport(api, shareId, language) {
 	const report = await api.get(`/report-shares/${encodeURIComponent(shareId)}`);
-	api.print(report, formatReport(report, language));
+	// It may be a family member's report, and the ids are what `complete --step` takes.
+	const heading = formatTable([
+		['Report for', report.personName],
+		['Findings', report.findings.map(({ id }) => id).join(', ') || 'none'],
+	]);
+	api.print(report, `${heading}\n\n${formatReport(report, language)}`);
 }
 
 function addQueueCommands(queue, api) {
@@ -143,13 +156,13 @@ function addExpertCommands(experts, api) {
 				'such as "mon-fri 09:00-12:00"; repeat for more, or give "none"',
 				collectShifts,
 			)
-			.option('--day-off <date>', 'repeat for more, or give "none"', collect);
+			.option('--day-off <date>', 'repeat for more, or give "none"', collectDaysOff);
 	const toBody = ({ name, field, staff, shift, dayOff }) => ({
 		name,
 		field,
 		staffId: staff,
 		shifts: shift,
-		daysOff: dayOff?.filter((date) => date !== 'none'),
+		daysOff: dayOff,
 	});
 
 	experts
@@ -163,7 +176,11 @@ function addExpertCommands(experts, api) {
 		experts.command('set <id>').option('--name <name>', 'as customers see it').addOption(fieldOption()),
 	)
 		.description('change an expert; the shifts or days off that you give replace the old ones')
-		.action(async (id, options) => print(await api.patch(expertPath(id), toBody(options))));
+		.action(async (id, options) => {
+			if (Object.keys(options).length === 0)
+				throw new UsageError('Give what to change: --name, --field, --staff, --shift or --day-off.');
+			print(await api.patch(expertPath(id), toBody(options)));
+		});
 }
 
 export function addCommands(staff, api) {
