@@ -9,7 +9,14 @@ export const MAX_DAILY_BENEFIT = 1_000_000;
 /** The reasons that the customer can settle by correcting the line. */
 export const UNREAD_REASONS = ['unclassified', 'unclear', 'faceAmount', 'foreignCurrency'];
 
-const UNREADABLE = { category: 'other', scope: 'unclear', cause: 'any', limit: null, topic: null };
+const UNREADABLE = {
+	category: 'other',
+	scope: 'unclear',
+	cause: 'any',
+	limit: null,
+	topic: null,
+	alsoDisability: false,
+};
 const SAYS_RENEWABLE = /(?:^|[^비])갱신/;
 
 /** Why the line pays this person nothing on this date, whatever it covers. */
@@ -51,6 +58,7 @@ function describeLine(line, policy, key, isTrusted, portfolio) {
 		cause: reading.cause,
 		limit: reading.limit,
 		topic: reading.topic,
+		alsoDisability: reading.alsoDisability,
 		benefit: reading.benefit,
 		live: notLive === null,
 		renewable: line.renewable ?? SAYS_RENEWABLE.test(line.name),
@@ -86,6 +94,14 @@ export function payingLines(lines, cause) {
 		if (!other || isBetter(line, other)) best.set(key, line);
 	}
 	return [...best.values()];
+}
+
+/** What an accident would set off. A line for both death and disability stands under each. */
+export function accidentLines(lines) {
+	const asDisability = lines
+		.filter((line) => line.alsoDisability)
+		.map((line) => ({ ...line, category: 'disability' }));
+	return payingLines([...lines, ...asDisability], 'accident');
 }
 
 export function totalsByCategory(lines) {

@@ -1,5 +1,5 @@
 import { CATEGORIES } from './categories.js';
-import { isTheirs, payingLines, totalsByCategory } from './counting.js';
+import { accidentLines, isTheirs, totalsByCategory } from './counting.js';
 import { findingsOf } from './findings.js';
 import { DEFAULT_GUIDELINE } from './guideline.js';
 import { coverOverTime, nextDrop } from './timeline.js';
@@ -38,7 +38,7 @@ function premiumsOf(policies, { annualIncome }, isHolder, guideline) {
 export function diagnose(portfolio, guideline = DEFAULT_GUIDELINE) {
 	const { asOf, person, staleInsurers = [], ownOnly = false } = portfolio;
 	const { distinct, lines, profile, targets, perCategory } = addUp(portfolio, guideline);
-	const accident = totalsByCategory(payingLines(lines, 'accident'));
+	const accident = totalsByCategory(accidentLines(lines));
 	const timelines = coverOverTime(lines, profile, asOf);
 	const isHolder = (person.relation ?? 'self') === 'self';
 	const policies = listPolicies(distinct, lines).filter((policy) => isHolder || policy.insuresPerson);

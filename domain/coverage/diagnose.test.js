@@ -219,3 +219,22 @@ test('both languages have every phrase, and no finding reads as a hole', () => {
 test('the default guideline is a valid guideline file', () => {
 	assert.deepEqual(guidelineSchema.parse(DEFAULT_GUIDELINE), DEFAULT_GUIDELINE);
 });
+
+test('one amount for accident death and disability is in both accident figures, once', () => {
+	const figures = (...lines) => {
+		const { categories } = run([policyOf(lines.map(([name, code]) => ({ name, code, amount: 100 })))]);
+		return [categories.death.accident, categories.disability.accident];
+	};
+	assert.deepEqual(figures(['상해사망후유장해']), [100, 100]);
+	assert.deepEqual(figures(['상해사망후유장해', 'A1300'], ['상해사망후유장해', 'A3300']), [100, 100]);
+	assert.deepEqual(figures(['상해사망·후유장해(20-100%)']), [100, 0]);
+	assert.deepEqual(figures(['상해사망 및 고도후유장해']), [100, 0]);
+	assert.deepEqual(figures(['교통상해사망후유장해']), [0, 0]);
+});
+
+test('a line keeps its name as the file writes it', () => {
+	const name = '암진단비Ⅱ（유사암제외）';
+	const file = { ...example, policies: [policyOf([{ name, amount: 1 }])] };
+	const [line] = diagnose(portfolioSchema.parse(file)).lines;
+	assert.deepEqual([line.name, line.counted], [name, true]);
+});

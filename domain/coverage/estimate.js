@@ -27,6 +27,7 @@ function mightApply(line, { event }, cause, categories) {
 	if (event === 'cancer' && line.topic && line.topic !== 'cancer') return false;
 	if (event === 'illness' && line.topic === 'cancer') return false;
 	if (line.category === 'disability') return event === 'accident';
+	if (line.alsoDisability && event === 'accident') return true;
 	if (line.category === 'other') {
 		return event === 'accident' ? line.cause === 'accident' : event === 'illness' && line.topic !== null;
 	}

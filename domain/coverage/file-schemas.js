@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dateField, lineField, optional, wonField } from '../fields.js';
+import { dateField, lineField, optional, textField, wonField } from '../fields.js';
 import { POLICY_STATUSES } from './categories.js';
 import { dependantsField } from './schemas.js';
 
@@ -37,7 +37,8 @@ const currency = lineField(3)
 	.regex(/^[A-Z]{3}$/, 'must be a three-letter code such as KRW');
 
 const line = fields({
-	name: lineField(300),
+	// Kept as written, Ⅱ and all, so that a report's line can be found in the file by its name.
+	name: textField(300).overwrite((name) => name.replace(/[^\S ]+/g, ' ')),
 	code: optional(lineField(20)),
 	amount: wonField,
 	currency: optional(currency),

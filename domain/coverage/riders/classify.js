@@ -10,6 +10,7 @@ import { plainName, tagsOf } from './parts.js';
  * @property {'any'|'illness'|'accident'} cause What sets the benefit off, whatever else limits it.
  * @property {string|null} limit Why the scope is `narrow` or `unclear`.
  * @property {'cancer'|'brain'|'heart'|null} topic The disease that the line is about.
+ * @property {boolean} alsoDisability A death benefit that pays for accident disability too, over the whole range.
  * @property {string} benefit Lines of one policy that share this are alternatives.
  */
 
@@ -42,6 +43,8 @@ const MEDICAL_WORDS = [
 	'benefitSchedule',
 	'treatment',
 ];
+// A stay that needs an operation or a diagnosis, or that is paid once rather than by the day.
+const NOT_EVERY_STAY = ['surgery', 'diagnosis', 'onceOnly', 'oneOff'];
 const TOPICS = ['cancer', 'brain', 'heart'];
 
 function categoryOf(tags) {
@@ -57,7 +60,7 @@ function categoryOf(tags) {
 	if (has('daily') && !has('treatment')) return 'hospital';
 	if (has('room') || (has('carer') && !['diagnosis', 'instalments', 'specific'].some(has))) return 'hospital';
 	if (has('cancer')) return 'cancer';
-	if (has('benefitSchedule') && !has('diagnosis') && (has('uninsuredItem') || !has('treatment'))) {
+	if (has('benefitSchedule') && (has('uninsuredItem') || !(has('diagnosis') || has('treatment')))) {
 		return has('uninsured') || has('illness') || has('accident') ? 'medical' : 'other';
 	}
 	return 'other';
@@ -71,6 +74,8 @@ function causeOf(tags) {
 /** 통합암 is sold as one line per organ group. Only together are they general cancer cover. */
 const isOrganGroup = (tags, category) => category === 'cancer' && tags.has('organGroups');
 
+const isPartOfRange = (tags) => ['number', 'partRange', 'numberedKind'].some((tag) => tags.has(tag));
+
 function limitOf(tags, category) {
 	const byOrgan = isOrganGroup(tags, category);
 	const stated = LIMITS.find((limit) => tags.has(limit) && !(byOrgan && limit === 'specific'));
@@ -81,14 +86,14 @@ function limitOf(tags, category) {
 	if (category !== 'cancer' && tags.has('cancer')) return 'specific';
 	if (category === 'surgery' && (tags.has('numberedKind') || tags.has('number'))) return 'graded';
 	if (category === 'surgery' && tags.has('onceOnly')) return 'conditional';
-	if (category === 'disability' && (tags.has('number') || tags.has('partRange') || tags.has('numberedKind')))
-		return 'severeOnly';
+	if (category === 'hospital' && NOT_EVERY_STAY.some((tag) => tags.has(tag))) return 'conditional';
+	if (category === 'disability' && isPartOfRange(tags)) return 'severeOnly';
 	return null;
 }
 
 /** A line that pays for a second thing as well is not limited by it. */
 function withoutExtras(tags) {
-	if (tags.has('death') && tags.has('disability')) tags.delete('severeOnly');
+	if (tags.has('death') && tags.has('disability') && tags.delete('severeOnly')) tags.add('partRange');
 	if (tags.has('stay') && (tags.has('indemnity') || tags.has('surgery'))) tags.delete('outpatient');
 	return tags;
 }
@@ -99,6 +104,7 @@ function statesItsBenefit(tags, category, cause) {
 	// A bare 수술특약 is nearly always graded, and a bare 후유장해 is for accidents.
 	if (category === 'surgery' || category === 'disability') return cause !== 'any' || tags.has('illness');
 	if (category === 'death') return !tags.has('diagnosis');
+	if (category === 'medical') return MEDICAL_WORDS.some((tag) => tags.has(tag));
 	return true;
 }
 
@@ -106,7 +112,7 @@ function reading({ category, cause, limit = null, topic = null, benefit, unclear
 	let scope = cause;
 	if (limit) scope = 'narrow';
 	else if (unclear) scope = 'unclear';
-	return { category, basis: BASIS[category], scope, cause, limit, topic, benefit };
+	return { category, basis: BASIS[category], scope, cause, limit, topic, alsoDisability: false, benefit };
 }
 
 function readName(tags, benefit) {
@@ -135,13 +141,16 @@ function narrowCode(coded, named, tags) {
 	}
 	// A name with no benefit word in it, such as 주계약 or the product's own name, adds nothing.
 	const namesABenefit = named.category !== 'other' || tags.has('outside');
+	// 상해사망후유장해 may arrive under either of its two codes.
+	const agrees =
+		named.category === coded.category || (coded.category === 'disability' && tags.has('disability'));
 	return reading({
 		category: coded.category,
 		cause: named.cause === 'accident' ? 'accident' : coded.cause,
 		limit: coded.limit ?? limitOf(tags, coded.category),
 		topic: coded.topic ?? named.topic,
 		benefit: named.benefit,
-		unclear: namesABenefit && (named.category !== coded.category || tags.has('unknown')),
+		unclear: namesABenefit && (!agrees || tags.has('unknown')),
 	});
 }
 
@@ -168,5 +177,8 @@ export function classify({ name, code, correction }) {
 	const named = readName(tags, benefit);
 	const coded = readCode(code);
 	if (coded?.shared && named.category === 'other' && named.scope !== 'unclear') return named;
-	return coded ? narrowCode(coded, named, tags) : named;
+	const read = coded ? narrowCode(coded, named, tags) : named;
+	const isAccidentDeath = read.category === 'death' && read.scope === 'accident';
+	read.alsoDisability = isAccidentDeath && tags.has('disability') && !isPartOfRange(tags);
+	return read;
 }

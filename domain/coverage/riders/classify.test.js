@@ -12,6 +12,9 @@ const GENERAL = {
 		'질병사망(경증간편가입)[보통약관]',
 		'질병사망및80%이상후유장해',
 		'재해이외사망',
+		'질병으로 인한 사망(단체)',
+		'일반사망(재해포함)',
+		'(무)교보생명 가족사랑정기특약(전기납)',
 	],
 	cancer: [
 		'암진단급여금',
@@ -19,6 +22,7 @@ const GENERAL = {
 		'암(5대유사암제외)진단특약TC(무배당, 해약환급금 미지급형)',
 		'[갱신형]암진단비(기타피부암,갑상선암 제외)(1년50%)',
 		'통합암진단비(전이포함)',
+		'삼성화재 암진단비(10년갱신,최대100세)',
 	],
 	hospital: [
 		'첫날부터입원특약(120일)',
@@ -27,8 +31,19 @@ const GENERAL = {
 		'질병 및 재해 입원급여금(3일초과)',
 	],
 	surgery: ['질병수술(간편가입Ⅲ)담보', '질병입원수술비(당일입원제외)', '상해·질병수술비(동일질병당 1회지급)'],
-	disability: ['질병후유장해(3~100%)', '질병3%이상후유장해', '질병장해보장특약(갱신형_10년)'],
-	medical: ['질병입원형 실손의료비', '질병급여 실손의료비', '상해+질병 입통원의료비', '종합입원형'],
+	disability: [
+		'질병후유장해(3~100%)',
+		'질병3%이상후유장해',
+		'질병장해보장특약(갱신형_10년)',
+		'질병후유장해(3%이상 100%이하)(1년50%)',
+	],
+	medical: [
+		'질병입원형 실손의료비',
+		'질병급여 실손의료비',
+		'상해+질병 입통원의료비',
+		'종합입원형',
+		'질병입원의료비(4세대, 5천만원한도, 자기부담금20%)',
+	],
 };
 
 for (const [category, names] of Object.entries(GENERAL)) {
@@ -55,6 +70,9 @@ test('names what limits a line', () => {
 		['질병 2~3인실(종합병원)', 'hospital', 'room'],
 		['질병입원일당(181일이상)', 'hospital', 'longStay'],
 		['질병입원일당(요양병원)', 'hospital', 'facility'],
+		['질병수술입원일당', 'hospital', 'conditional'],
+		['질병입원위로금', 'hospital', 'conditional'],
+		['질병입원(최초1회한)', 'hospital', 'conditional'],
 		['질병수술비(1-7종)(3종)', 'surgery', 'graded'],
 		['질병수술비(백내장제외)', 'surgery', 'specific'],
 		['64대질병수술비', 'surgery', 'specific'],
@@ -93,6 +111,7 @@ test('a name that does not say how widely it pays keeps its category and is not 
 		['수술특약', 'surgery'],
 		['후유장해', 'disability'],
 		['암보장특약', 'cancer'],
+		['실손전환', 'medical'],
 	]) {
 		const reading = classify({ name });
 		assert.deepEqual([reading.category, reading.scope], [category, 'unclear'], name);

@@ -17,8 +17,10 @@ const NUMBER_PHRASES = [
 	[/\d+(?:차|번째)/y, () => 'recurrent'],
 	[/\d+(?:[-~,]\d+)*인실/y, () => 'room'],
 	[/\d+종?(?:[-~]\d+)?(?:종|급)(?!합|신|여)/y, () => 'numberedKind'],
-	[/(\d+)%?[-~](\d+)%/y, rates],
+	[/(\d+)(?:%?[-~]|%이상)(\d+)%(?:이하)?/y, rates],
 	[/(\d+)%(?:이상|~|(?=\)))/y, (from) => rates(from, 100)],
+	// A reduced first year, and the share of a bill that indemnity repays.
+	[/\d+(?:년|일)(?:이내|미만)?\d+%|\d+%(?:보상|보장|형)/y, () => 'plain'],
 	[/\d+%(?:미만|이하)?/y, () => 'partRange'],
 	[/(\d+)일이상/y, firstDay],
 	[/(\d+)일초과/y, (day) => firstDay(day + 1)],
@@ -29,7 +31,7 @@ const NUMBER_PHRASES = [
 		(from, to) => (to < 10 ? 'numberedKind' : to === 100 ? rates(from, to) : firstDay(from)),
 	],
 	[
-		/\d+(?:년|세)(?:만기|갱신|납|주기)|\d+년(?:이내|미만)?(?=\d+%|감액)|(?<=갱신형?[_,]?)\d+년|1회|\d형|15세이상/y,
+		/\d+(?:년|세)(?:만기|갱신|납|주기|재가입)|\d+년(?:이내|미만)?(?=감액)|\d세대|(?<=갱신형?[_,]?)\d+년|1회|\d형|15세이상/y,
 		() => 'plain',
 	],
 	// A product's edition (2404, 23.01) or its simplified underwriting (3.5.5, 325).
@@ -45,6 +47,10 @@ const LATIN_WORD = /[a-z]+/y;
 const EDITION = /(?:[ivx]+|[a-z]|(?<=특약(?:\(무\))?_?)[a-z]{2})(?![a-z])/y;
 // A bracket that ends in 가입, 고지 or 심사 says who could buy the rider, not what it pays.
 const UNDERWRITING = /[([][가-힣\d.]{1,10}(?:가입|고지|심사)형?[ivx]*[)\]]/y;
+
+// A limit, the customer's own share of a bill, or the last age of renewal: terms that general cover has too.
+const TERM =
+	/(?:자기부담|본인부담|공제)(?:금액|금|률)?\d+(?:%|[천만]+원)|상급병실료?차액\d+%|\d[\d,]*[천만억]+원?한도|최[대고장]\d+세(?:까지)?/y;
 
 const TAGS = { open: ['open'], comma: ['comma'], plain: ['plain'], unknown: ['unknown'] };
 const OPENERS = '([{<【〔';
@@ -69,6 +75,8 @@ function partAt(text, at) {
 	if (OPENERS.includes(letter)) return [matchAt(UNDERWRITING, text, at)?.[0].length ?? 1, TAGS.open];
 	if (letter === ',') return [1, TAGS.comma];
 	if (SEPARATORS.includes(letter)) return [1, TAGS.plain];
+	const term = matchAt(TERM, text, at);
+	if (term) return [term[0].length, TAGS.plain];
 	if (letter >= '0' && letter <= '9') {
 		for (const [pattern, tagOf] of NUMBER_PHRASES) {
 			const match = matchAt(pattern, text, at);
@@ -102,6 +110,9 @@ function dropException(parts, spansCommas) {
 	if (!dropped) parts.push(['conditional']);
 }
 
+/** A bracket such as (재해포함) or (통원포함) only adds to what the rest of the name pays. */
+const isOnlyAdded = (parts) => parts.at(-2) === TAGS.open && parts.at(-1) !== TAGS.unknown;
+
 /**
  * Everything that a name says, as tags. Text that is no known part gives `unknown`.
  * @param {string} text From `plainName`.
@@ -111,7 +122,9 @@ export function tagsOf(text) {
 	const parts = [];
 	for (let at = 0; at < text.length;) {
 		const [length, tags] = partAt(text, at);
-		if (tags[0] === 'excluding' || tags[0] === 'including') dropException(parts, tags[0] === 'excluding');
+		if (tags[0] === 'including' && isOnlyAdded(parts)) parts.pop();
+		else if (tags[0] === 'excluding' || tags[0] === 'including')
+			dropException(parts, tags[0] === 'excluding');
 		else parts.push(tags);
 		at += length;
 	}

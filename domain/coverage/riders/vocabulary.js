@@ -4,7 +4,7 @@
 // is not there, so list one only when it can never limit what is paid.
 
 const BENEFITS = {
-	death: '사망 정기특약 정기보험 종신보험 종신특약 유족',
+	death: '사망 정기특약 정기보험 종신보험 통합종신보험 종신특약 유족',
 	disability: '후유장해 후유장애 후유 장해',
 	surgery: '수술',
 	stay: '입원 입통원',
@@ -42,6 +42,7 @@ const LIMITS = {
 	recurrent: '재진단 재발 두번째 세번째 계속받는 또받는 다시받는 반복',
 	'recurrent commonlyExcluded': '전이',
 	onceOnly: '최초',
+	oneOff: '위로금 일시금',
 	'cancer treatment': '항암 카티 car-t',
 	treatment:
 		'치료 방사선 약물 표적 양성자 중입자 호르몬 면역 로봇 다빈치 검사 재활 요양 이식 시술 혈전용해 투석 호스피스 내시경 복강경 흉강경 관혈 개두 개흉 개복 마취 수혈 재건 절제 적출 치환',
@@ -75,14 +76,23 @@ const OUTSIDE = {
 		'배상 벌금 변호사 처리지원 합의 방어비용 면허 법률 소송 납입면제 납입지원 납입보조 보험료 손해 재물 도난 가재 수리비 홀인원 보이스피싱 만기환급 만기보험금 만기축하 축하 적립 무사망 장기요양 부상치료',
 };
 
+const INSURERS =
+	`삼성 교보 한화 신한 현대 메리츠 흥국 동양 라이나 미래에셋 롯데 농협 우체국 하나 푸본현대 메트라이프 푸르덴셜 처브
+	kb db nh mg im aia aig axa abl kdb`.split(/\s+/);
+// 화재 and 손해 name benefits too, so they are harmless only straight after an insurer's name.
+const COMPANY_ENDINGS = ['', '생명', '라이프', '화재', '해상', '손해보험', '손보'];
+const companies = INSURERS.flatMap((insurer) => COMPANY_ENDINGS.map((ending) => insurer + ending));
+
 const HARMLESS = {
 	// The kind of document, and words for the money itself.
 	plain: `특약 특별약관 보통약관 약관 담보 보장 보험 보험금 급여금 급부금 자금 비용 비 금 형 용 주계약 기본계약 주보험 기본 선택 의무부가 독립 계약 가입 지급 일반 종합 모든 전체 의미 을 를 최대 직접 및 또는 의 시 당 본인 주피보험자 피보험자 국내 원발 추가
+		으로인한 로인한 에의한 에대한 확정 유형 타입 플랜 개인 단체 종신 전기납 일시납 월납 재가입 환급금이없는 해약환급금이없는 해지환급금이없는
 		무배당 유배당 배당 무) 無 갱신 비갱신 자동갱신 갱신계약 최초계약 만기 세만기 연만기 순수 순수보장 만기환급형 환급형 무해지 저해지 무해약 해약환급금 해지환급금 미지급 일부지급 저해약환급금 유니버셜 유니버설 변액 체증 표준 표준체 건강체 우량체 비흡연체
-		보험료납입면제형 납입면제형 해약 미지급형 납입면제적용 납입면제미적용 납입면제미적용형 납면 간편 간편심사 간편가입 간편고지 일반심사 일반고지 건강고지 맞춤고지 통합간편 고지통합 건강맞춤 경증간편 초간편 유병자 유병력자 노후 실속 고급 전환 계약전환
+		보험료납입면제형 납입면제형 해약 미지급형 납입면제적용 납입면제미적용 납입면제미적용형 납면 간편 간편심사 간편가입 간편고지 일반심사 일반고지 건강고지 맞춤고지 통합간편 고지통합 건강맞춤 경증간편 초간편 유병자 유병력자 노후 실속 고급 전환 계약전환 건강 건강등급 할인
 		매회 매회지급 회당 연간 한도 한 동일질병당 질병당 동일사고당 사고당 감액 감액없음 감액없는 감액미적용 면책 첫날부터 첫날 당일부터
-		신 뉴 new 플러스 plus 스마트 smart 다이렉트 온라인 인터넷 프리미엄 베이직 든든 든든한 어린이
-		삼성 교보 한화 신한 현대 메리츠 흥국 동양 라이나 미래에셋 롯데 농협 우체국 kb db nh im aia abl kdb`,
+		신 뉴 new 플러스 plus 스마트 smart 다이렉트 온라인 인터넷 프리미엄 베이직 든든 든든한 어린이 통합유니버설 통합유니버셜
+		착한 좋은 참좋은 행복 사랑 가족사랑 안심 희망 평생 맞춤 알뜰 튼튼 실버 시니어 슈퍼 수퍼 파워 퍼펙트 베스트 프라임 알파 굿앤굿 the
+		${companies.join(' ')}`,
 	// On its own it may mean a bundle of narrower benefits.
 	unknown: '통합',
 	excluding: '제외 이외 미포함',

@@ -1,5 +1,5 @@
 import { standing } from '@insurance-claims/domain/coverage/categories';
-import { namedBenefits, payingLines, theirLines } from '@insurance-claims/domain/coverage/counting';
+import { accidentLines, namedBenefits, theirLines } from '@insurance-claims/domain/coverage/counting';
 import { describeStanding, describeTarget, describeTerm } from '@insurance-claims/domain/coverage/wording';
 import { View } from 'react-native';
 import { Banner, EmptyState, Text, Widget } from '@/components/ui';
@@ -26,11 +26,11 @@ function Headline({ report, category }) {
 	const { t, words, language } = useWords();
 	const row = report.perCategory.find((each) => each.category === category);
 	const { target, accident } = report.categories[category];
-	const accidentLines = payingLines(report.lines, 'accident').filter((line) => line.category === category);
+	const behindAccident = accidentLines(report.lines).filter((line) => line.category === category);
 	return (
 		<View className="gap-0.5">
 			<View className="flex-row flex-wrap items-baseline gap-x-2">
-				<Text variant="hero" maxScale={1.6}>
+				<Text variant="hero" maxScale={1.3}>
 					{words.withUnit(row.held, category)}
 				</Text>
 				<Text tone={STANDING_TONES[standing(row)]}>{describeStanding(row, language)}</Text>
@@ -41,7 +41,7 @@ function Headline({ report, category }) {
 			{accident !== null && (
 				<Text variant="label" tone="muted">
 					{t('category.accident', { amount: words.withUnit(accident, category) })}
-					{accidentLines.length > 0 && ` (${accidentLines.map((line) => line.name).join(' + ')})`}
+					{behindAccident.length > 0 && ` (${behindAccident.map((line) => line.name).join(' + ')})`}
 				</Text>
 			)}
 		</View>

@@ -92,13 +92,15 @@ function Estimate({ live }) {
 	const { total, payments, indemnity, mightApply } = estimatePayout(report.lines, scenario);
 	const paying = [...new Set(payments.map(({ line }) => line.policyKey))];
 	const whyNarrow = (line) =>
-		words.reasons[line.limit ?? (line.category === 'disability' ? 'severeOnly' : 'conditional')];
+		words.reasons[
+			line.limit ?? (line.category === 'disability' || line.alsoDisability ? 'severeOnly' : 'conditional')
+		];
 	return (
 		<>
 			{household.persons.length > 1 && <PersonChips live={live} />}
 			<View className="gap-0.5" aria-live="polite">
 				<View className="flex-row flex-wrap items-center gap-x-2">
-					<Text variant="hero" maxScale={1.6}>
+					<Text variant="hero" maxScale={1.3}>
 						{words.won(total)}
 					</Text>
 					<Badge tone="link" label={t('estimate.label')} />
