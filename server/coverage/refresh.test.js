@@ -118,6 +118,7 @@ test('no failing or malformed reply turns into zero cover', async () => {
 		missingList: 'malformed',
 		badAmount: 'malformed',
 		endlessPages: 'malformed',
+		lostOnPageTwo: 'malformed',
 		wrongEcho: 'malformed',
 	};
 	for (const [fault, failure] of Object.entries(failures)) {

@@ -18,7 +18,7 @@ const withUnit = (amount, category) => (category === 'hospital' ? `하루 ${won(
 const ending = ({ date, age, from, to }, category) => ({
 	title: `${age}세에 ${categories[category]} 보장이 ${to === 0 ? '끝납니다' : '줄어듭니다'}`,
 	detail: `${date.replaceAll('-', '.')} 이후 ${won(from)} → ${won(to)}`,
-	advice: '특약의 보험기간이 끝나기 때문입니다. 그때에도 이 보장이 필요할지 살펴보세요.',
+	advice: '특약의 보험기간이 끝나기 때문입니다. 그때에도 이 보장이 필요할지 살펴봐 주세요.',
 });
 
 export default {
@@ -118,13 +118,13 @@ export default {
 					: `${categories[category]} 보장이 ${won(gap)} 부족합니다`,
 			detail: `현재 ${won(held)}, 권장 ${withUnit(recommended, category)}`,
 			advice:
-				'권장 금액은 참고 기준이며 저축으로 대비할 수도 있습니다. 새로 가입하면 면책기간이 다시 시작되므로 지금의 보험은 유지하세요.',
+				'권장 금액은 참고 기준이며 저축으로 대비할 수도 있습니다. 새로 가입하면 면책기간이 다시 시작되므로 지금의 보험은 유지해 주세요.',
 		}),
 		duplicateIndemnity: ({ count }) => ({
 			title: '실손보험이 중복되어 있습니다',
 			detail: `${count}건이 병원비를 나누어 보상합니다`,
 			advice:
-				'실손보험은 여러 건이어도 실제 병원비까지만 보상합니다. 가입 시기마다 조건이 다르니 바꾸기 전에 전문가와 비교해 보세요.',
+				'실손보험은 여러 건이어도 실제 병원비까지만 보상합니다. 가입 시기마다 조건이 다르니 바꾸기 전에 전문가와 비교해 주세요.',
 		}),
 		endsSoon: ending,
 		endsLater: ending,
@@ -139,7 +139,7 @@ export default {
 			title: `보험 ${count}건에 실효된 보장이 있습니다`,
 			detail: insurers.join(', '),
 			advice:
-				'실효된 보장은 보험금이 나오지 않습니다. 보통 3년 안에 부활을 청약할 수 있으니 해당 보험사에 문의하세요.',
+				'실효된 보장은 보험금이 나오지 않습니다. 보통 3년 안에 부활을 청약할 수 있으니 해당 보험사에 문의해 주세요.',
 		}),
 		renewable: ({ count }) => ({
 			title: `갱신형 특약이 ${count}개 있습니다`,

@@ -7,6 +7,7 @@ import { STANDING_TONES } from '@/constants/tones';
 import { CoverByAge } from './CoverByAge';
 import { LineRow } from './LineRow';
 import { useWords } from './useWords';
+import { Caveat } from './Verdict';
 
 const byAmount = (a, b) => b.amount - a.amount;
 
@@ -44,6 +45,7 @@ function Headline({ report, category }) {
 					{behindAccident.length > 0 && ` (${behindAccident.map((line) => line.name).join(' + ')})`}
 				</Text>
 			)}
+			<Caveat report={report} />
 		</View>
 	);
 }

@@ -116,7 +116,7 @@ function Overview({ live }) {
 			{person.relation !== 'self' && <UnknownNames household={household} />}
 			<Widget
 				title={t('ifIll')}
-				aside={format.relativeDay(report.asOf)}
+				aside={t('barsKey', { day: format.relativeDay(report.asOf) })}
 				link={{ label: t('targets.how'), onPress: openTargets }}
 			>
 				<CoverageBars

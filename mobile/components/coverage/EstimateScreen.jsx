@@ -18,6 +18,7 @@ import { LineRow } from './LineRow';
 import { PersonChips } from './PersonChips';
 import { useLiveDiagnosis } from './useLiveDiagnosis';
 import { useWords } from './useWords';
+import { Caveat } from './Verdict';
 
 const FIRST_SCENARIO = { event: 'cancer', days: 7, operation: true, byAccident: false };
 
@@ -104,11 +105,11 @@ function Estimate({ live }) {
 						{words.won(total)}
 					</Text>
 					<Badge tone="link" label={t('estimate.label')} />
-					{report.ownOnly && <Badge tone="warning" label={words.ownOnly} />}
 				</View>
 				<Text variant="label" tone="muted">
 					{t('estimate.fromPolicies', { count: paying.length })}
 				</Text>
+				<Caveat report={report} />
 			</View>
 			<ScenarioControls scenario={scenario} change={(changes) => setScenario({ ...scenario, ...changes })} />
 			{paying.map((key) => (

@@ -52,7 +52,7 @@ function Report({ report, onPdf }) {
 			</Text>
 			<Verdict report={report} />
 			<ReportAdvice diagnosisId={report.id} />
-			<Widget title={t('ifIll')} aside={format.date(report.asOf)}>
+			<Widget title={t('ifIll')} aside={t('barsKey', { day: format.date(report.asOf) })}>
 				<CoverageBars
 					perCategory={report.perCategory}
 					actionFor={(chosen) => ({ onPress: () => setCategory(chosen) })}

@@ -1,5 +1,6 @@
 import {
 	describeAssumptions,
+	describeFinding,
 	describePremiums,
 	describeVerdict,
 } from '@insurance-claims/domain/coverage/wording';
@@ -7,8 +8,16 @@ import { View } from 'react-native';
 import { Badge, Text } from '@/components/ui';
 import { useWords } from './useWords';
 
-export function Verdict({ report }) {
+/** Says, beside any total, that some of the customer's cover may be missing from it. */
+export function Caveat({ report }) {
 	const { words, language } = useWords();
+	const stale = report.findings.find(({ kind }) => kind === 'staleInsurer');
+	const label = report.ownOnly ? words.ownOnly : stale && describeFinding(stale, language).title;
+	return label ? <Badge tone="warning" label={label} className="mt-1.5 self-start" /> : null;
+}
+
+export function Verdict({ report }) {
+	const { language } = useWords();
 	return (
 		<View className="gap-0.5">
 			<Text variant="hero" level={2} maxScale={1.6}>
@@ -17,7 +26,7 @@ export function Verdict({ report }) {
 			<Text variant="label" tone="muted">
 				{describePremiums(report, language)}
 			</Text>
-			{report.ownOnly && <Badge tone="warning" label={words.ownOnly} className="mt-1.5 self-start" />}
+			<Caveat report={report} />
 		</View>
 	);
 }

@@ -58,6 +58,7 @@ test('a failed insurer is named with a retry, and a face amount counts once it i
 	await fetched('senior');
 	await renderApp({ as: 'senior', path: '/coverage', language: 'en' });
 	expect(await screen.findByText('Unavailable · its cover is missing from the totals')).toBeOnTheScreen();
+	expect(screen.getByText('Some data is not up to date')).toBeOnTheScreen();
 	await server.call('sandbox.aggregator.behave', 'SAMPLEMUTUAL', {});
 	await tap('Try again, Sample Mutual');
 	await tap(/Brain, heart and other cover/);
@@ -68,7 +69,7 @@ test('a failed insurer is named with a retry, and a face amount counts once it i
 	expect(await screen.findByText(/Enter what is paid for one day/)).toBeOnTheScreen();
 	await fill('Amount per day', '10,000');
 	await tap('Save');
-	await waitFor(() => expect(screen.queryByText('Correct this rider')).toBeNull());
+	await waitFor(() => expect(screen.queryByText('Correct this rider')).not.toBeOnTheScreen());
 	await tap('Back');
 	expect(await bar('Hospitalisation, ₩40K of ₩30K/day, Enough')).toBeOnTheScreen();
 });

@@ -8,9 +8,8 @@ export function useRefreshInsurers() {
 	const { mutate } = useRefreshPolicies({
 		onError: (error) => toast.error(error),
 		onSuccess({ asked, insurers }) {
-			if (insurers.some(({ stale }) => stale)) return;
 			if (asked.length === 0) toast.info(t('insurers.upToDate'));
-			else toast.success(t('insurers.refreshed'));
+			else if (!insurers.some(({ stale }) => stale)) toast.success(t('insurers.refreshed'));
 		},
 	});
 	return (renew = []) => mutate(renew);

@@ -4,6 +4,7 @@ export default {
 	me: 'Me',
 	whoseCover: 'Whose cover',
 	ifIll: 'If you fall ill',
+	barsKey: '{{day}}',
 	diagnose: 'Diagnose',
 	talkToExpert: 'Talk to an expert',
 	fields: {

@@ -3,6 +3,7 @@ export default {
 	me: '나',
 	whoseCover: '분석 대상',
 	ifIll: '질병에 걸렸을 때',
+	barsKey: '{{day}} 보장 / 권장',
 	diagnose: '진단하기',
 	talkToExpert: '전문가와 상담하기',
 	fields: {
@@ -14,7 +15,7 @@ export default {
 		guideline: '권장 기준 버전',
 	},
 	consent: {
-		invite: '다른 보험사 보험도 불러오세요',
+		invite: '다른 보험사 보험도 불러오기',
 		inviteText: '불러오기 전에는 실제보다 부족해 보일 수 있습니다',
 		title: '다른 보험사 계약 조회 동의',
 		what: {
@@ -81,7 +82,7 @@ export default {
 	},
 	category: {
 		title: '{{category}} 보장',
-		target: '권장 {{formula}}',
+		target: '권장: {{formula}}',
 		accident: '상해·재해 시 {{amount}}',
 		counted: '합계에 넣은 보장',
 		notCounted: '넣지 않은 보장',
@@ -163,7 +164,7 @@ export default {
 		insurerHint: '예: 우체국, 새마을금고, 직장 단체보험',
 		product: '상품명',
 		endDate: '보장 만기일',
-		endDateHint: '예: 20451231. 종신이면 비워 두세요.',
+		endDateHint: '예: 20451231. 종신이면 비워 주세요.',
 		line: '보장 {{number}}',
 		lineName: '특약 이름',
 		addLine: '보장 추가',
@@ -259,7 +260,7 @@ export default {
 	pdf: {
 		title: 'PDF로 받기',
 		language: '언어',
-		private: '이름과 보험, 보장 금액이 담긴 파일입니다. 공유하실 때 주의하세요.',
+		private: '이름과 보험, 보장 금액이 담긴 파일입니다. 공유하실 때 주의해 주세요.',
 		share: '저장·공유',
 		view: '보기·인쇄',
 	},

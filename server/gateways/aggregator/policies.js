@@ -101,8 +101,7 @@ async function fetchPolicy(calls, item) {
 		};
 	} catch (error) {
 		if (error.reason === 'outsideConsent') return null;
-		// The insurer has just listed this policy, so "not a customer" must not wipe the rest.
-		throw error.reason === 'notCustomer' ? new Stop('malformed') : error;
+		throw error;
 	}
 }
 

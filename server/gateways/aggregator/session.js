@@ -38,6 +38,7 @@ export function openSession({ insurer, client, timeoutMs, customerId, consent, t
 	const apiType = held ? 'user-refresh' : 'user-consent';
 	let tokens = held;
 	let renewal;
+	let knowsCustomer = false;
 
 	async function send(path, { headers, ...request }) {
 		const id = randomBytes(13).toString('hex').slice(1).toUpperCase();
@@ -99,7 +100,10 @@ export function openSession({ insurer, client, timeoutMs, customerId, consent, t
 				await (renewal ??= takeTokens({ grant_type: 'refresh_token', refresh_token: tokens.refresh }));
 				reply = await sendCall(method, path, fields);
 			}
+			// After a page of their policies, "not a customer" is a fault, and must not wipe what we hold.
+			if (reply.rsp_code === '40403' && knowsCustomer) throw new Stop('malformed');
 			if (reply.rsp_code !== '00000' && reply.rsp_code !== '00001') throw stopFor(reply.rsp_code);
+			knowsCustomer = true;
 			return reply;
 		},
 
