@@ -28,9 +28,9 @@ const consultation = {
 	eligibility: {},
 	content: {
 		title: text('건강 상담', 'Health consultation'),
-		tagline: text('간호사가 1영업일 안에 연락드려요', 'A nurse replies within a working day'),
+		tagline: text('간호사가 1영업일 안에 연락드립니다', 'A nurse replies within a working day'),
 		description: text(
-			'증상이나 복용 중인 약, 검진 결과가 궁금할 때 간호사와 전화로 상담하세요.',
+			'증상이나 복용 중인 약, 검진 결과가 궁금할 때 간호사와 전화로 상담하실 수 있습니다.',
 			'Talk to a nurse by phone about a symptom, a medicine or a check-up result.',
 		),
 		benefits: [
@@ -43,8 +43,8 @@ const consultation = {
 		],
 		steps: [
 			text('궁금한 내용과 통화하기 좋은 시간을 알려 주세요.', 'Tell us your concern and when to call.'),
-			text('간호사가 내용을 확인하고 전화드려요.', 'A nurse reads it and calls you.'),
-			text('상담 요약을 앱에서 확인하세요.', 'Read the nurse’s note in the app.'),
+			text('간호사가 내용을 확인하고 전화드립니다.', 'A nurse reads it and calls you.'),
+			text('상담 요약을 앱에서 확인해 주세요.', 'Read the nurse’s note in the app.'),
 		],
 		questions: [
 			asked(
@@ -108,7 +108,7 @@ const booking = {
 	eligibility: { needsContract: true },
 	content: {
 		title: text('병원 예약 대행', 'Hospital booking help'),
-		tagline: text('빈 시간을 찾아 대신 예약해 드려요', 'We find the slot and book it'),
+		tagline: text('빈 시간을 찾아 대신 예약해 드립니다', 'We find the slot and book it'),
 		description: text(
 			'진료나 건강검진을 받고 싶은 곳과 날짜만 알려 주세요. 병원에 연락해 대신 예약해 드립니다.',
 			'Tell us where and when you would like a visit or a check-up. We call the hospital and book it.',
@@ -123,14 +123,17 @@ const booking = {
 				'병원이나 지역, 희망 날짜를 3개까지 골라 주세요.',
 				'Choose a hospital or region, and up to three dates.',
 			),
-			text('담당자가 병원에 연락해 시간을 잡아요.', 'We contact the hospital and agree a time.'),
-			text('확정된 예약을 앱에서 확인하고 방문하세요.', 'See the confirmed appointment in the app, and go.'),
+			text('담당자가 병원에 연락해 시간을 잡습니다.', 'We contact the hospital and agree a time.'),
+			text(
+				'확정된 예약을 앱에서 확인하고 방문해 주세요.',
+				'See the confirmed appointment in the app, and go.',
+			),
 		],
 		questions: [
 			asked(
 				['진료비도 지원되나요?', 'Does this pay for the visit?'],
 				[
-					'아니요. 진료비와 검진비는 병원에 직접 내셔야 합니다. 보장되는 진료라면 앱에서 보험금을 청구하세요.',
+					'아니요. 진료비와 검진비는 병원에 직접 내셔야 합니다. 보장되는 진료라면 앱에서 보험금을 청구해 주세요.',
 					'No. You pay the hospital as usual. If your policy covers the visit, you can claim in this app.',
 				],
 			),
@@ -178,7 +181,7 @@ const booking = {
 				urology: ['비뇨의학과', 'Urology'],
 				psychiatry: ['정신건강의학과', 'Psychiatry'],
 				dental: ['치과', 'Dental'],
-				unsure: ['잘 모르겠어요', 'Not sure'],
+				unsure: ['잘 모르겠음', 'Not sure'],
 			}),
 		},
 		{
@@ -204,9 +207,9 @@ const programme = {
 	eligibility: { minAge: 14 },
 	content: {
 		title: text('디지털 건강 프로그램', 'Digital health programme'),
-		tagline: text('걸음·체중·혈압·수면을 매일 기록해요', 'Track steps, weight, pressure and sleep'),
+		tagline: text('걸음·체중·혈압·수면을 매일 기록합니다', 'Track steps, weight, pressure and sleep'),
 		description: text(
-			'목표를 정하고 하루 한 번 기록하세요. 몸의 변화를 그래프로 한눈에 볼 수 있습니다.',
+			'목표를 정하고 하루 한 번 기록해 주세요. 몸의 변화를 그래프로 한눈에 볼 수 있습니다.',
 			'Set your goals, check in once a day, and see how things change over weeks and months.',
 		),
 		benefits: [
@@ -216,9 +219,9 @@ const programme = {
 			text('가까운 병원 찾기', 'Hospitals near you'),
 		],
 		steps: [
-			text('건강 정보 이용에 동의하면 바로 시작돼요.', 'Agree to the use of health data, and you are in.'),
-			text('나에게 맞게 목표를 정하세요.', 'Adjust the goals to suit you.'),
-			text('매일 잰 것만 간단히 기록하세요.', 'Each day, enter whatever you measured.'),
+			text('건강 정보 이용에 동의하면 바로 시작됩니다.', 'Agree to the use of health data, and you are in.'),
+			text('나에게 맞게 목표를 정해 주세요.', 'Adjust the goals to suit you.'),
+			text('매일 잰 것만 간단히 기록해 주세요.', 'Each day, enter whatever you measured.'),
 		],
 		questions: [
 			asked(
@@ -231,7 +234,7 @@ const programme = {
 			asked(
 				['그만두면 기록은 어떻게 되나요?', 'What happens to my readings if I leave?'],
 				[
-					'목표와 기록이 바로 삭제됩니다. 필요하면 먼저 파일로 내보내세요.',
+					'목표와 기록이 바로 삭제됩니다. 필요하면 먼저 파일로 내보내 주세요.',
 					'Your goals and readings are erased at once. Export them first if you want a copy.',
 				],
 			),
