@@ -44,8 +44,9 @@ function App() {
 export default function RootLayout() {
 	return (
 		<DataProviders>
-			<App />
+			{/* First, to see the address before the gates change it. */}
 			<FirstLink />
+			<App />
 		</DataProviders>
 	);
 }

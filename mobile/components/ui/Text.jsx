@@ -15,6 +15,9 @@ const VARIANTS = {
 
 const InsideText = createContext(false);
 
+/** A line must not break inside `1억 5,000만 원`. */
+const keepAmountsWhole = (text) => text.replace(/(\d[만억]) (?=원|[\d,]+만)/g, '$1\u00A0');
+
 /** The size of a variant at the customer's text scale, for inputs, charts and other libraries' text. */
 export function useTextStyle(variant = 'body', maxScale = Infinity) {
 	const scale = Math.min(useTheme().textScale, maxScale);
@@ -43,7 +46,7 @@ export function Text({ variant, tone, level, maxScale, className, style, childre
 			style={StyleSheet.flatten([(variant || !nested) && size, style])}
 			{...props}
 		>
-			<InsideText value>{children}</InsideText>
+			<InsideText value>{typeof children === 'string' ? keepAmountsWhole(children) : children}</InsideText>
 		</NativeText>
 	);
 }
