@@ -21,6 +21,19 @@ export function paymentBlock({ status }, open) {
 	return open.some(({ state }) => state === 'pending') ? 'payment_in_progress' : null;
 }
 
+/**
+ * What happens to an open instalment on its day, or null if only the customer can pay it. No month may be
+ * skipped and arrears are never taken unasked, so an earlier unpaid month holds the debit.
+ * @returns {'scheduled' | 'held' | 'standingOrder' | null}
+ */
+export function debitPlan(contract, open, instalment, today) {
+	if (contract.status !== 'active' || instalment.state !== 'unpaid' || instalment.dueDate < today)
+		return null;
+	if (contract.standingOrder) return 'standingOrder';
+	if (!instalment.debitAccountId) return null;
+	return instalment === open[0] ? 'scheduled' : 'held';
+}
+
 /** Why these months cannot be paid together, or null. `open` is oldest first. */
 export function selectionProblem(open, months) {
 	const picked = new Set(months);

@@ -89,12 +89,24 @@ async function remove(ctx, tx, userId, id) {
 		.where((eb) => eb.or({ 'contracts.debitAccountId': id, 'instalments.debitAccountId': id }))
 		.executeTakeFirst();
 	if (debit) refuseOn('account_in_use');
+	// A lapsed or paid-up contract may still name it, and would go on offering it.
+	await tx
+		.updateTable('contracts')
+		.set({ debitAccountId: null, debitBank: null, debitAccountMasked: null })
+		.where((eb) => eb.and({ userId, debitAccountId: id }))
+		.execute();
+	await tx
+		.updateTable('instalments')
+		.set({ debitAccountId: null })
+		.where('debitAccountId', '=', id)
+		.where('contractId', 'in', tx.selectFrom('contracts').select('id').where('userId', '=', userId))
+		.execute();
 	await tx
 		.updateTable('bankAccounts')
 		.set({ verified: false, removedAt: ctx.now() })
 		.where('id', '=', id)
 		.execute();
-	announceChange(ctx, tx, userId, ['bankAccounts']);
+	announceChange(ctx, tx, userId, ['bankAccounts', 'contracts', 'premiums']);
 }
 
 export function bankAccountRoutes(app, ctx) {

@@ -71,7 +71,15 @@ export const selectContracts = (ctx) =>
 		]);
 
 export function presentContract(row) {
-	const { holderIdentityId, importDigest, upcoming, yearlyPremium, loanRateBp, ...contract } = row;
+	const {
+		holderIdentityId,
+		importDigest,
+		standingOrderFlaggedAt,
+		upcoming,
+		yearlyPremium,
+		loanRateBp,
+		...contract
+	} = row;
 	return { ...contract, ...upcomingPremium(row), loanRate: loanRateBp / 10_000 };
 }
 

@@ -9,6 +9,7 @@ import { bill } from '../premiums/billing.js';
 import { requireVerifiedAccount } from './bank-accounts.js';
 import { updateContract } from './contracts.js';
 import { refuseOn, requireSameFigures } from './refusals.js';
+import { flagStandingOrder } from './standing-orders.js';
 
 function quote(ctx, contract, { cycle = contract.cycle, debitDay = contract.debitDay }) {
 	refuseOn(changeBlock(contract));
@@ -33,6 +34,7 @@ async function change(ctx, tx, { userId, params, body }) {
 	// Months that have begun are billed on the old terms, even if the billing job has not reached them.
 	await bill(ctx, tx, [contract]);
 	await updateContract(tx, contract.id, terms);
+	await flagStandingOrder(ctx, tx, contract);
 	await notify(ctx, tx, userId, {
 		kind: 'payments',
 		area: 'contracts',

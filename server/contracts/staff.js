@@ -4,12 +4,14 @@ import { choiceField, dateField, lineField, wonField } from '../../domain/fields
 import { exactWon } from '../../domain/money.js';
 import { monthField } from '../../domain/premiums/schemas.js';
 import { Refusal, notFound } from '../core/errors.js';
+import { pageQuery } from '../core/paging.js';
 import { announceChange, notify } from '../notifications/notify.js';
 import { markPaid, openInstalments } from '../premiums/payments.js';
 import { changeStatus, lockContract, readContract, updateContract } from './contracts.js';
 import { importBatchSchema, importLines } from './import/batch.js';
 import { MAX_BATCH_BYTES } from './import/limits.js';
 import { refuseOn } from './refusals.js';
+import { listStandingOrders, resolveStandingOrder } from './standing-orders.js';
 
 const config = { role: 'servicing' };
 const params = z.object({ policyNumber: lineField(40) });
@@ -32,6 +34,13 @@ async function setStatus(ctx, tx, contract, { body, staff }) {
 }
 
 async function setLoanLimit(ctx, tx, contract, { body }) {
+	if (contract.loanRateBp === 0) {
+		throw new Refusal(
+			422,
+			'no_loan_rate',
+			'This contract was imported without a loan rate, so it cannot lend.',
+		);
+	}
 	const { reserved } = await tx
 		.selectFrom('loans')
 		.select((eb) => eb.fn.sum('amount').as('reserved'))
@@ -102,6 +111,19 @@ export function staffRoutes(app, ctx) {
 		'/contracts/:policyNumber/paid-months',
 		{ config, schema: { summary: 'Record a premium that was collected elsewhere', params, body: paidBody } },
 		changeBy(recordPremium),
+	);
+
+	app.get(
+		'/standing-orders',
+		{ config, schema: { summary: 'List the standing orders to stop or amend', querystring: pageQuery } },
+		({ query }) => listStandingOrders(ctx.db, query),
+	);
+
+	const orderBody = z.object({ outcome: choiceField(['stopped', 'amended']) });
+	app.post(
+		'/contracts/:policyNumber/standing-order',
+		{ config, schema: { summary: 'Record what was done to a standing order', params, body: orderBody } },
+		changeBy(resolveStandingOrder),
 	);
 
 	app.post(

@@ -22,7 +22,7 @@ export function defineTransfers({ area, table, machine, columns, order, settle, 
 			.selectFrom(table)
 			.leftJoin('bankAccounts', 'bankAccounts.id', 'bankAccountId')
 			.select(
-				['id', 'contractId', 'amount', 'state', 'reason', 'createdAt', ...columns].map(
+				['id', 'contractId', 'bankAccountId', 'amount', 'state', 'reason', 'createdAt', ...columns].map(
 					(name) => `${table}.${name}`,
 				),
 			)

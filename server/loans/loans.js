@@ -1,4 +1,3 @@
-import { seoulDate } from '../../domain/dates.js';
 import { amountProblem, interestOwed, loanBlock, loanStates } from '../../domain/loans/rules.js';
 import { requireVerifiedAccount } from '../contracts/bank-accounts.js';
 import { updateContract } from '../contracts/contracts.js';
@@ -6,15 +5,15 @@ import { refuseOn, requireSameFigures } from '../contracts/refusals.js';
 import { defineTransfers } from '../contracts/transfers.js';
 import { findOwned } from '../core/ownership.js';
 
-async function settle(ctx, tx, contract, { id, kind, state, amount, createdAt }) {
+async function settle(ctx, tx, contract, { id, kind, state, amount }) {
 	const { loanAvailable, loanBalance } = contract;
 	if (state === 'failed') {
 		if (kind === 'draw') await updateContract(tx, contract.id, { loanAvailable: loanAvailable + amount });
 		return;
 	}
 	// The customer pays no interest for the time in which the bank's answer was unknown.
-	const valueDate = kind === 'draw' ? ctx.today() : seoulDate(createdAt);
-	await tx.updateTable('loans').set({ valueDate }).where('id', '=', id).execute();
+	if (kind === 'draw')
+		await tx.updateTable('loans').set({ valueDate: ctx.today() }).where('id', '=', id).execute();
 	const moved =
 		kind === 'draw'
 			? { loanBalance: loanBalance + amount }
@@ -48,7 +47,7 @@ export async function readLoan(ctx, db, contract) {
 		.where('contractId', '=', contractId)
 		.where('state', '<>', 'failed')
 		.execute();
-	const pending = entries.filter(({ state }) => state === 'pending');
+	const asOf = ctx.today();
 	return {
 		contractId,
 		status,
@@ -60,11 +59,10 @@ export async function readLoan(ctx, db, contract) {
 		interest: interestOwed(
 			entries.filter(({ state }) => state === 'done'),
 			loanRateBp,
-			ctx.today(),
+			asOf,
 		),
-		asOf: ctx.today(),
-		drawPending: pending.some(({ kind }) => kind === 'draw'),
-		repaymentPending: pending.some(({ kind }) => kind === 'repay'),
+		asOf,
+		repaymentPending: entries.some(({ kind, state }) => kind === 'repay' && state === 'pending'),
 	};
 }
 
@@ -78,5 +76,7 @@ export async function requestLoan(ctx, tx, { userId, params, body }) {
 	requireSameFigures(body, { interest });
 	await requireVerifiedAccount(tx, bankAccountId, userId);
 	if (kind === 'draw') await updateContract(tx, contract.id, { loanAvailable: loanAvailable - amount });
-	return loans.open(ctx, tx, contract, { kind, amount, interest, bankAccountId });
+	// A repayment counts from the day that its interest was worked out for, even if midnight has just passed.
+	const valueDate = kind === 'repay' ? loan.asOf : null;
+	return loans.open(ctx, tx, contract, { kind, amount, interest, valueDate, bankAccountId });
 }

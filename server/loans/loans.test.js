@@ -70,6 +70,29 @@ test('a repayment debits the amount and the interest so far, and frees the headr
 	assert.deepEqual(await figures(holder), [200_000, 300_000, 0]);
 });
 
+test('each stretch with one balance bears its own interest, and what was paid is not asked for again', async () => {
+	const holder = await addHolder(server);
+	async function after(days, move, amount) {
+		server.clock.advance({ days });
+		await holder.signIn();
+		return (await move(holder, amount)).body;
+	}
+	await draw(holder, 100_000);
+	await after(10, draw, 200_000);
+	const { interest, bankAccountId } = await after(20, repay, 123_456);
+	assert.deepEqual([interest, bankAccountId], [123 + 739, holder.bankAccountId]);
+	assert.equal((await after(7, repay, 176_544)).interest, 152);
+	assert.deepEqual(await figures(holder), [500_000, 0, 0]);
+});
+
+test('a contract without a loan rate cannot be given a limit', async () => {
+	const { contract } = await addHolder(server, { loan: null });
+	const reply = await server
+		.staff('servicing')
+		.put(`/contracts/${contract.policyNumber}/loan-limit`, { limit: 10_000 });
+	assert.deepEqual(outcome(reply), [422, 'no_loan_rate']);
+});
+
 test('a retry under one key moves money once, and the key is refused for another amount', async () => {
 	const holder = await addHolder(server);
 	const key = { 'idempotency-key': 'one-draw' };

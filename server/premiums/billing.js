@@ -11,7 +11,7 @@ export async function bill(ctx, tx, contracts) {
 	for (const contract of contracts) {
 		const { instalments, nextBillMonth } = billThrough(contract, today);
 		for (const instalment of instalments) {
-			// One that is billed after its day, as on reinstatement, waits for the next debit.
+			// One that is billed after its day, as on reinstatement, is left to the customer.
 			const debitAccountId = instalment.dueDate >= today ? contract.debitAccountId : null;
 			rows.push({ ...instalment, contractId: contract.id, state: 'unpaid', debitAccountId });
 		}

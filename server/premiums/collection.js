@@ -1,41 +1,53 @@
 import pLimit from 'p-limit';
-import { paymentBlock } from '../../domain/premiums/rules.js';
+import { debitPlan } from '../../domain/premiums/rules.js';
 import { lockContract } from '../contracts/contracts.js';
-import { openInstalments, openPayment, payments } from './payments.js';
+import { notify } from '../notifications/notify.js';
+import { openInstalments, openPayment, payments, updateMonths } from './payments.js';
 
 const PER_TURN = 200;
 const AT_ONCE = 8;
 
-/** Takes what is due together with any arrears, since no month may be skipped. It is tried once. */
+const isVerified = async (tx, id) =>
+	(await tx.selectFrom('bankAccounts').select('verified').where('id', '=', id).executeTakeFirstOrThrow())
+		.verified;
+
+/** Takes only what the app announced: one instalment, on its day, once. Otherwise the customer is told. */
 async function openDebit(ctx, tx, contractId) {
+	const today = ctx.today();
 	const contract = await lockContract(tx, contractId);
 	const open = await openInstalments(tx, contractId);
-	const block = paymentBlock(contract, open);
-	const last = open.findLastIndex(({ debitAccountId, dueDate }) => debitAccountId && dueDate <= ctx.today());
-	if (last === -1 || block === 'payment_in_progress') return null;
+	const due = open.filter(({ debitAccountId, dueDate }) => debitAccountId && dueDate <= today);
+	const instalment = due.at(-1);
+	// The customer's own payment is with the bank. Its answer decides what is left for a later turn today.
+	const mustWait = open.some(({ state }) => state === 'pending') && instalment?.dueDate === today;
+	if (!instalment || mustWait) return null;
 
-	const due = open.slice(0, last + 1);
-	const bankAccountId = due[last].debitAccountId;
-	await tx
-		.updateTable('instalments')
-		.set({ debitAccountId: null })
-		.where(
-			'id',
-			'in',
-			due.map(({ id }) => id),
-		)
-		.execute();
-	const { verified } = await tx
-		.selectFrom('bankAccounts')
-		.select('verified')
-		.where('id', '=', bankAccountId)
-		.executeTakeFirstOrThrow();
-	return block || !verified ? null : openPayment(ctx, tx, contract, due, { bankAccountId, automatic: true });
+	const months = due.map(({ month }) => month);
+	await updateMonths(tx, contractId, months, { debitAccountId: null });
+	const { debitAccountId: bankAccountId, amount, dueDate, state } = instalment;
+	if (debitPlan(contract, open, instalment, today) === 'scheduled' && (await isVerified(tx, bankAccountId))) {
+		return openPayment(ctx, tx, contract, [instalment], { bankAccountId, automatic: true });
+	}
+	if (contract.status === 'active' && !contract.standingOrder && state === 'unpaid') {
+		await notify(ctx, tx, contract.userId, {
+			kind: 'payments',
+			area: 'premiums',
+			event: 'notDebited',
+			params: { amountWon: amount, dueDate },
+			link: `/premiums?contractId=${contractId}`,
+		});
+	}
+	return null;
 }
 
 async function collect(ctx, contractId) {
-	const paymentId = await ctx.transact((tx) => openDebit(ctx, tx, contractId));
-	if (paymentId) await payments.send(ctx, paymentId);
+	try {
+		const paymentId = await ctx.transact((tx) => openDebit(ctx, tx, contractId));
+		if (paymentId) await payments.send(ctx, paymentId);
+	} catch (error) {
+		// One contract's fault must not make all those after it miss their day.
+		ctx.log.error({ err: error, contractId }, 'automatic debit failed');
+	}
 }
 
 /** The automatic debit of every instalment whose day has come. */

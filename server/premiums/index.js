@@ -1,4 +1,4 @@
-import { isOverdue } from '../../domain/premiums/rules.js';
+import { debitPlan, isOverdue } from '../../domain/premiums/rules.js';
 import { paymentSchema } from '../../domain/premiums/schemas.js';
 import { once } from '../core/idempotency.js';
 import { findOwned } from '../core/ownership.js';
@@ -24,12 +24,14 @@ export function routes(app, ctx) {
 		'/contracts/:id/instalments',
 		{ schema: { summary: 'List the premiums that are billed and not paid, oldest first', params: idParams } },
 		async (request) => {
-			const open = await openInstalments(ctx.db, (await ownContract(request)).id);
+			const contract = await ownContract(request);
+			const open = await openInstalments(ctx.db, contract.id);
+			const today = ctx.today();
 			return wholeList(
-				open.map(({ debitAccountId, ...instalment }) => ({
+				open.map((instalment) => ({
 					...instalment,
-					overdue: isOverdue(instalment, ctx.today()),
-					automatic: debitAccountId !== null,
+					overdue: isOverdue(instalment, today),
+					debit: debitPlan(contract, open, instalment, today),
 				})),
 			);
 		},

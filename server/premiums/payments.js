@@ -2,6 +2,7 @@ import { paymentBlock, paymentStates, selectionProblem, totalOf } from '../../do
 import { requireVerifiedAccount } from '../contracts/bank-accounts.js';
 import { changeStatus } from '../contracts/contracts.js';
 import { refuseOn, requireSameFigures } from '../contracts/refusals.js';
+import { flagStandingOrder } from '../contracts/standing-orders.js';
 import { defineTransfers } from '../contracts/transfers.js';
 import { findOwned } from '../core/ownership.js';
 
@@ -9,13 +10,15 @@ import { findOwned } from '../core/ownership.js';
 export const openInstalments = (db, contractId) =>
 	db
 		.selectFrom('instalments')
-		.select(['id', 'month', 'months', 'dueDate', 'amount', 'state', 'debitAccountId'])
+		.leftJoin('bankAccounts', 'bankAccounts.id', 'debitAccountId')
+		.select(['instalments.id', 'month', 'months', 'dueDate', 'amount', 'state'])
+		.select(['debitAccountId', 'bank', 'numberMasked'])
 		.where('contractId', '=', contractId)
 		.where('state', '<>', 'paid')
 		.orderBy('month')
 		.execute();
 
-const updateMonths = (tx, contractId, months, values) =>
+export const updateMonths = (tx, contractId, months, values) =>
 	tx
 		.updateTable('instalments')
 		.set(values)
@@ -32,10 +35,11 @@ export async function markPaid(ctx, tx, contract, months, paidAt) {
 	}
 }
 
-const settle = (ctx, tx, contract, { state, months, createdAt }) =>
-	state === 'done'
-		? markPaid(ctx, tx, contract, months, createdAt)
-		: updateMonths(tx, contract.id, months, { state: 'unpaid' });
+async function settle(ctx, tx, contract, { state, months, createdAt }) {
+	if (state === 'failed') return updateMonths(tx, contract.id, months, { state: 'unpaid' });
+	await markPaid(ctx, tx, contract, months, createdAt);
+	await flagStandingOrder(ctx, tx, contract);
+}
 
 export const payments = defineTransfers({
 	area: 'premiums',

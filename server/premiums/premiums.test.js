@@ -78,21 +78,90 @@ test('a lost reply holds the months until the job has asked the bank', async () 
 	assert.equal(bookedFor(server, [body]).length, 1);
 });
 
-test('on the debit day the premium is collected with its arrears, and tried only once', async () => {
-	const holder = await addHolder(server, { overdue: 1 });
-	const history = async () =>
-		(await holder.read('/payments')).items.map(({ state, amount, automatic }) => [state, amount, automatic]);
+const debits = async (holder) =>
+	(await holder.read('/payments')).items
+		.filter(({ automatic }) => automatic)
+		.map(({ state, months, amount }) => `${months} ${amount} ${state}`);
+const notices = async ({ client }) =>
+	(await client.ok.get('/notifications')).items.filter(({ event }) => event === 'notDebited');
+
+test('the automatic debit takes the announced premium on its day, and is tried only once', async () => {
+	const holder = await addHolder(server);
+	assert.deepEqual(await open(holder, 'debit'), ['2027-01 scheduled']);
 	await runOn('2027-01-24', holder, 'collect-premiums');
-	assert.deepEqual(await history(), []);
-	bank.setFault('decline');
+	assert.deepEqual(await debits(holder), []);
 	await runOn('2027-01-25', holder, 'collect-premiums', 'collect-premiums');
-	bank.setFault('accept');
+	bank.setFault('decline');
 	await runOn('2027-02-25', holder, 'bill-premiums', 'bill-premiums', 'collect-premiums');
-	assert.deepEqual(await history(), [
-		['done', 300_000, true],
-		['failed', 200_000, true],
-	]);
-	assert.deepEqual(await open(holder), []);
+	bank.setFault('accept');
+	await server.runJob('collect-premiums');
+	assert.deepEqual(await debits(holder), ['2027-02 100000 failed', '2027-01 100000 done']);
+	assert.deepEqual(await open(holder, 'debit'), ['2027-02 null']);
+});
+
+test('arrears are never taken unasked: they hold the debit, and the customer is told once', async () => {
+	const [holder, caughtUp] = [
+		await addHolder(server, { overdue: 1 }),
+		await addHolder(server, { overdue: 1 }),
+	];
+	assert.deepEqual(await open(holder, 'debit'), ['2026-12 null', '2027-01 held']);
+	await pay(caughtUp, '2026-12');
+	await runOn('2027-01-25', holder, 'collect-premiums', 'collect-premiums');
+	await caughtUp.signIn();
+	assert.deepEqual(await debits(caughtUp), ['2027-01 100000 done']);
+	assert.deepEqual(await debits(holder), []);
+	assert.equal((await notices(holder)).length, 1);
+	const demo = await server.signIn('demo');
+	assert.equal((await demo.ok.get('/contracts')).items[0].overdueAmount, 180_000);
+});
+
+test('a debit that missed its day is not made on another', async () => {
+	const holder = await addHolder(server);
+	await runOn('2027-01-27', holder, 'collect-premiums');
+	assert.deepEqual(await debits(holder), []);
+	assert.deepEqual((await notices(holder))[0].params, { amountWon: 100_000, dueDate: '2027-01-25' });
+});
+
+test('a month that the customer is paying is not debited as well', async () => {
+	const holder = await addHolder(server);
+	await runOn('2027-01-25', holder);
+	bank.setFault('loseReply');
+	await pay(holder, '2027-01');
+	bank.setFault('accept');
+	await server.runJob('collect-premiums');
+	await runOn('2027-01-26', holder, 'collect-premiums', 'reconcile-payments', 'collect-premiums');
+	assert.deepEqual([await debits(holder), await notices(holder), await open(holder)], [[], [], []]);
+});
+
+test("nothing is debited here until staff have stopped the insurer's own standing order", async () => {
+	const holder = await addHolder(server, { debitBank: '신한은행', debitAccount: '110-123-454321' });
+	const { policyNumber } = holder.contract;
+	const staff = async (...words) => server.staffCli('servicing', ['contracts', ...words]);
+	await holder.send('/payment-changes', { debitDay: 15 });
+	assert.match((await staff('standing-orders')).stdout, new RegExp(`${policyNumber} +stop`));
+	assert.deepEqual(await open(holder, 'debit'), ['2027-01 standingOrder']);
+	await runOn('2027-01-25', holder, 'collect-premiums');
+	assert.deepEqual([await debits(holder), await notices(holder)], [[], []]);
+
+	const resolve = (outcome) =>
+		server.staff('servicing').post(`/contracts/${policyNumber}/standing-order`, { outcome });
+	assert.deepEqual(outcome(await resolve('amended')), [409, 'debit_moved']);
+	await runOn('2027-02-01', holder, 'bill-premiums');
+	await pay(holder, '2027-01');
+	await resolve('stopped');
+	assert.deepEqual(await open(holder, 'debit'), ['2027-02 null']);
+	await pay(holder, '2027-02');
+	assert.deepEqual((await server.staff('servicing').ok.get('/standing-orders')).items, []);
+	await runOn('2027-03-15', holder, 'bill-premiums', 'collect-premiums');
+	assert.deepEqual(await debits(holder), ['2027-03 100000 done']);
+});
+
+test('an account removed during a lapse is no longer named by the contract', async () => {
+	const holder = await addHolder(server);
+	await setStatus(holder, 'lapsed');
+	await holder.client.ok.delete(`/bank-accounts/${holder.bankAccountId}`);
+	assert.equal((await setStatus(holder, 'active')).debitAccountMasked, null);
+	assert.deepEqual(await open(holder, 'debit'), ['2027-01 null']);
 });
 
 test('a month paid early is not collected again, and the last one makes the contract paid up', async () => {
@@ -114,7 +183,7 @@ test('a lapsed contract is not billed, debited or paid until staff reinstate it'
 	assert.deepEqual(outcome(await pay(holder, '2027-01')), [422, 'contract_lapsed']);
 	assert.equal((await setStatus(holder, 'active')).endedOn, null);
 	await server.runJob('bill-premiums');
-	assert.deepEqual(await open(holder, 'automatic'), ['2027-01 false', '2027-02 false', '2027-03 true']);
+	assert.deepEqual(await open(holder, 'debit'), ['2027-01 null', '2027-02 null', '2027-03 held']);
 });
 
 test('a premium that staff record as collected elsewhere is not asked for again', async () => {

@@ -3,9 +3,10 @@ import { paymentSchema } from '@insurance-claims/domain/premiums/schemas';
 import { useTranslation } from 'react-i18next';
 import { usePayPremiums } from '@/api/premiums';
 import { BankAccountField } from '@/components/contracts/BankAccountField';
-import { Card, Divider, Fact } from '@/components/ui';
+import { Banner, Card, Divider, Fact, Text } from '@/components/ui';
 import { FormSheet, useZodForm } from '@/components/ui/forms';
 import { useFormat } from '@/hooks/useFormat';
+import { instalmentSpan } from './monthSpan';
 
 export function PaySheet({ contract, instalments, onSent, onClose }) {
 	const { t } = useTranslation('premiums');
@@ -25,11 +26,16 @@ export function PaySheet({ contract, instalments, onSent, onClose }) {
 		>
 			<Card className="py-2">
 				{instalments.map((one) => (
-					<Fact key={one.id} label={format.month(one.month)} value={format.won(one.amount)} />
+					<Fact key={one.id} label={instalmentSpan(format, one)} value={format.won(one.amount)} />
 				))}
 				<Divider />
 				<Fact strong label={t('total')} value={format.won(amount)} />
 			</Card>
+			{contract.standingOrder ? (
+				<Banner tone="warning" message={t('standingOrderRuns')} />
+			) : (
+				contract.debitAccountId && <Text tone="muted">{t('notAgain')}</Text>
+			)}
 			<BankAccountField form={form} suggest label={t('payFrom')} />
 		</FormSheet>
 	);

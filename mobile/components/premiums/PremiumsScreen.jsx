@@ -1,9 +1,9 @@
 import { hasPremiums, paymentBlock, totalOf } from '@insurance-claims/domain/premiums/rules';
-import { addMonths } from '@insurance-claims/domain/premiums/schedule';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInstalments, usePayments } from '@/api/premiums';
 import { refreshAreas } from '@/api/queryClient';
+import { accountLabel } from '@/components/contracts/accountLabel';
 import { ContractScope } from '@/components/contracts/ContractScope';
 import { BlockNotice } from '@/components/contracts/ContractStatus';
 import { TransferResult, TransferRow } from '@/components/contracts/Transfer';
@@ -11,23 +11,21 @@ import { Banner, Button, ChoiceList, QueryView, Screen, Skeleton, Text } from '@
 import { Field } from '@/components/ui/forms';
 import { PagedList } from '@/components/ui/PagedList';
 import { useFormat } from '@/hooks/useFormat';
+import { instalmentSpan, monthSpan } from './monthSpan';
 import { PaySheet } from './PaySheet';
-
-const span = (format, first, last) =>
-	first === last ? format.month(first) : `${format.month(first)} – ${format.month(last)}`;
 
 /** Ticking a month ticks all before it, and clearing one clears all after it, so none can be skipped. */
 function MonthPicker({ instalments, count, onCount, disabled }) {
 	const { t } = useTranslation('premiums');
 	const format = useFormat();
-	const statusOf = ({ state, overdue, automatic }) =>
-		state === 'pending' ? 'checking' : overdue ? 'overdue' : automatic ? 'automatic' : 'due';
+	const statusOf = ({ state, overdue, debit }) =>
+		state === 'pending' ? 'checking' : overdue ? 'overdue' : (debit ?? 'due');
 	const options = instalments.map((one, index) => ({
 		value: index,
-		label: span(format, one.month, addMonths(one.month, one.months - 1)),
+		label: instalmentSpan(format, one),
 		description: (
 			<Text tone={one.overdue ? 'danger' : 'muted'}>
-				{t(`status.${statusOf(one)}`, { date: one.dueDate })}
+				{t(`status.${statusOf(one)}`, { date: one.dueDate, account: accountLabel(one, format.language) })}
 			</Text>
 		),
 		trailing: (
@@ -109,7 +107,7 @@ function Premiums({ contract, chooser }) {
 				renderItem={(payment) => (
 					<TransferRow
 						transfer={payment}
-						title={span(format, payment.months[0], payment.months.at(-1))}
+						title={monthSpan(format, payment.months[0], payment.months.at(-1))}
 						note={payment.automatic && t('automatic')}
 					/>
 				)}

@@ -2,12 +2,13 @@ export default {
 	title: 'Pay premium',
 	none: 'No contract has premiums to pay',
 	toPay: 'Months to pay',
-	oldestFirst:
-		'Months are paid in order, so picking one also picks those before it. An auto debit takes overdue months too.',
+	oldestFirst: 'Months are paid in order, so picking one also picks those before it.',
 	status: {
 		overdue: 'Overdue since {{date, date}}',
 		due: 'Due {{date, date}}',
-		automatic: 'Auto debit on {{date, date}}',
+		scheduled: 'Auto debit on {{date, date}} from {{account}}',
+		held: 'Auto debit on {{date, date}}, only if earlier months are paid first',
+		standingOrder: 'Your existing auto debit collects it on {{date, date}}',
 		checking: 'Checking with the bank',
 	},
 	nothingDue: 'Nothing to pay now',
@@ -16,6 +17,9 @@ export default {
 	payNow: 'Debit {{amount, won}} now',
 	payFrom: 'Pay from',
 	total: 'Total',
+	notAgain: 'What you pay now will not be taken again by auto debit.',
+	standingOrderRuns:
+		'Your existing auto debit is still running. Close to the debit day, check your bank account first so that you do not pay twice.',
 	paid: 'Your premium is paid',
 	history: 'Payment history',
 	automatic: 'Auto debit',
@@ -29,6 +33,8 @@ export default {
 	},
 	notifications: {
 		done: 'Your premium of {{amountWon}} is paid.',
+		notDebited:
+			'The auto debit of {{amountWon}} for {{dueDate}} was not made. Please pay your unpaid premiums in the app.',
 		failed: 'The bank declined your premium of {{amountWon}}. It is still unpaid.',
 	},
 };

@@ -2,12 +2,13 @@ export default {
 	title: '보험료 납입',
 	none: '보험료를 납입할 계약이 없습니다',
 	toPay: '납입할 보험료',
-	oldestFirst:
-		'오래된 달부터 차례로 납입하므로 이전 달도 함께 선택됩니다. 자동이체 때에는 미납 보험료도 함께 출금됩니다.',
+	oldestFirst: '오래된 달부터 차례로 납입하므로 이전 달도 함께 선택됩니다.',
 	status: {
 		overdue: '미납 · 납입일 {{date, date}}',
 		due: '납입일 {{date, date}}',
-		automatic: '{{date, date}} 자동이체 예정',
+		scheduled: '{{date, date}} 자동이체 예정 · {{account}}',
+		held: '미납 보험료를 먼저 내셔야 {{date, date}}에 자동이체됩니다',
+		standingOrder: '{{date, date}} 기존 자동이체로 출금 예정',
 		checking: '은행에 확인 중',
 	},
 	nothingDue: '지금 납입할 보험료가 없습니다',
@@ -16,6 +17,9 @@ export default {
 	payNow: '{{amount, won}} 지금 출금',
 	payFrom: '출금 계좌',
 	total: '합계',
+	notAgain: '지금 납입하신 보험료는 자동이체로 다시 출금되지 않습니다.',
+	standingOrderRuns:
+		'기존 자동이체가 유지 중입니다. 이체일 전후에는 중복 납입되지 않도록 통장 내역을 먼저 확인해 주세요.',
 	paid: '보험료가 납입되었습니다',
 	history: '납입 내역',
 	automatic: '자동이체',
@@ -30,6 +34,8 @@ export default {
 	},
 	notifications: {
 		done: '보험료 {{amountWon}}이 납입되었습니다.',
+		notDebited:
+			'{{dueDate}} 보험료 {{amountWon}}이 자동이체되지 않았습니다. 남은 보험료를 앱에서 납입해 주세요.',
 		failed: '보험료 {{amountWon}}을 출금하지 못했습니다. 미납 상태이니 확인해 주세요.',
 	},
 };

@@ -2,29 +2,22 @@ import { writeFile } from 'node:fs/promises';
 
 const pathOf = (...parts) => `/${parts.map(encodeURIComponent).join('/')}`;
 
+const SHOWN = [
+	'policyNumber',
+	'productName',
+	'status',
+	'endedOn',
+	'premium',
+	'cycle',
+	'standingOrder',
+	'overdueAmount',
+	'loanAvailable',
+	'loanBalance',
+];
+
 function addContracts(staff, api) {
-	const show = ({
-		policyNumber,
-		productName,
-		status,
-		endedOn,
-		premium,
-		cycle,
-		overdueAmount,
-		loanAvailable,
-		loanBalance,
-	}) => ({
-		policyNumber,
-		productName,
-		status,
-		endedOn,
-		premium,
-		cycle,
-		overdueAmount,
-		loanAvailable,
-		loanBalance,
-	});
-	const print = (contract) => api.print(api.wantsJson() ? contract : show(contract));
+	const summarise = (contract) => Object.fromEntries(SHOWN.map((name) => [name, contract[name]]));
+	const print = (contract) => api.print(api.wantsJson() ? contract : summarise(contract));
 
 	const contracts = staff.command('contracts').description('look up and change contracts (servicing)');
 	contracts
@@ -49,6 +42,29 @@ function addContracts(staff, api) {
 		.description('record a premium that was collected elsewhere')
 		.action(async (number, month, paidOn) =>
 			print(await api.post(pathOf('contracts', number, 'paid-months'), { month, paidOn })),
+		);
+	contracts
+		.command('standing-orders')
+		.description('list your own standing orders that must be stopped or amended')
+		.action(() =>
+			api.printList(
+				'/standing-orders',
+				{},
+				{
+					Policy: 'policyNumber',
+					Task: 'task',
+					Won: 'premium',
+					Cycle: 'cycle',
+					Day: 'debitDay',
+					'Last paid': 'lastPaidMonth',
+				},
+			),
+		);
+	contracts
+		.command('standing-order <policy-number> <outcome>')
+		.description('record that its standing order is stopped or amended')
+		.action(async (number, outcome) =>
+			print(await api.post(pathOf('contracts', number, 'standing-order'), { outcome })),
 		);
 	for (const table of ['payments', 'loans']) {
 		contracts

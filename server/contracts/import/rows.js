@@ -44,6 +44,7 @@ function addContract(rows, contract, { holderIdentityId, personIds, now }) {
 		lastPremiumMonth,
 		nextBillMonth,
 		debitAccountMasked: debitAccount,
+		standingOrder: Boolean(debitAccount || terms.debitBank),
 		loanAvailable: loan?.available ?? 0,
 		loanBalance: loan?.balance ?? 0,
 		loanRateBp: loan?.rateBp ?? 0,

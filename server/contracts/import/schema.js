@@ -56,7 +56,7 @@ const instalment = z.strictObject({
 
 const loan = z.strictObject({
 	available: wonField,
-	rateBp: whole(2000),
+	rateBp: whole(2000).pipe(z.int().min(50, 'is in hundredths of a percent: 450 is 4.5%')),
 	balance: orElse(wonField, 0),
 	interestFrom: orElse(dateField, null),
 });

@@ -51,6 +51,9 @@ export const up = (db) =>
 			debit_bank text,
 			debit_account_masked text,
 			debit_day integer,
+			-- The insurer's own standing order still collects it, and since when that order has needed staff.
+			standing_order boolean not null default false,
+			standing_order_flagged_at timestamptz,
 			beneficiary text,
 			loan_available bigint not null default 0 check (loan_available >= 0),
 			loan_balance bigint not null default 0 check (loan_balance >= 0),
@@ -60,6 +63,7 @@ export const up = (db) =>
 		);
 		create index on contracts (user_id, created_at, id);
 		create index on contracts (holder_identity_id) where user_id is null;
+		create index on contracts (standing_order_flagged_at, id) where standing_order_flagged_at is not null;
 		create index on contracts (next_bill_month) where status = 'active';
 
 		create table contract_insureds (
