@@ -1,7 +1,7 @@
 import { addHolder } from '../server/contracts/testing.js';
 import { expect, SMALL_PHONE, test } from './fixtures.js';
 
-test('a repayment whose reply never arrives is debited once, however often it is sent', async ({
+test('a repayment whose reply never arrives is debited once, even if sent again after a reload', async ({
 	app,
 	page,
 	server,
@@ -20,6 +20,10 @@ test('a repayment whose reply never arrives is debited once, however often it is
 	await page.route(`**/api${holder.path}/loans`, loseReply, { times: 1 });
 	await app.tap(/^Debit/);
 	await expect(app.screen.getByText(/cannot reach the server/)).toBeVisible();
+	await app.open('/loans');
+	await expect(app.screen.getByText('₩700,000')).toBeVisible();
+	await app.tap('Repay');
+	await page.getByLabel('Amount to repay').fill('300000');
 	await app.tap(/^Debit/);
 	await expect(app.screen.getByText('Your repayment is complete')).toBeVisible();
 	expect(server.sandbox.bank.books()).toHaveLength(1);

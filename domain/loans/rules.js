@@ -56,6 +56,9 @@ export function interestOwed(ledger, rateBp, today) {
 	return Math.max(0, owed);
 }
 
+/** What makes two requests the same order. Not the interest: a repayment that went through has changed that. */
+export const loanOrder = ({ kind, amount, bankAccountId }) => [kind, amount, bankAccountId];
+
 /** Whether a contract has anything to show under policy loans. */
 export const hasLoan = (contract) =>
 	contract.loanBalance > 0 || (contract.status !== 'terminated' && contract.loanRate > 0);

@@ -1,3 +1,4 @@
+import { loanOrder } from '@insurance-claims/domain/loans/rules';
 import { useQuery } from '@tanstack/react-query';
 import { getJson } from './client';
 import { useTransfers } from './transfers';
@@ -16,6 +17,6 @@ export const useLoanLedger = (contractId) =>
 /** A draw or a repayment. */
 export const useMoveLoan = (contractId) =>
 	useAction({
-		request: (data) => ({ url: `/contracts/${contractId}/loans`, data }),
+		request: (data) => ({ url: `/contracts/${contractId}/loans`, data, identity: loanOrder(data) }),
 		refreshes: ['loans', 'contracts'],
 	});

@@ -1,3 +1,4 @@
+import { loanOrder } from '../../domain/loans/rules.js';
 import { loanSchema } from '../../domain/loans/schemas.js';
 import { once } from '../core/idempotency.js';
 import { findOwned } from '../core/ownership.js';
@@ -35,7 +36,8 @@ export function routes(app, ctx) {
 			},
 		},
 		async (request, reply) => {
-			const id = await once(ctx, request, (tx) => requestLoan(ctx, tx, request));
+			const order = loanOrder(request.body);
+			const id = await once(ctx, request, (tx) => requestLoan(ctx, tx, request), order);
 			reply.code(201);
 			return loans.send(ctx, id);
 		},

@@ -100,6 +100,17 @@ test('a retry under one key moves money once, and the key is refused for another
 	assert.deepEqual((await draw(holder, 100_000, key)).body, first.body);
 	assert.deepEqual(outcome(await draw(holder, 200_000, key)), [422, 'idempotency_key_reused']);
 	assert.deepEqual(await figures(holder), [400_000, 100_000, 0]);
+
+	server.clock.advance({ days: 30 });
+	await holder.signIn();
+	const repayOnce = (interest) =>
+		holder.send(
+			'/loans',
+			{ kind: 'repay', amount: 40_000, interest },
+			{ 'idempotency-key': 'one-repayment' },
+		);
+	assert.deepEqual((await repayOnce(369)).body, (await repayOnce(0)).body);
+	assert.deepEqual(await figures(holder), [440_000, 60_000, 0]);
 });
 
 for (const [fault, bookedAtOnce] of [

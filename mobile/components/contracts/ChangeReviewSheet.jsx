@@ -44,6 +44,12 @@ export function ChangeReviewSheet({ contract, terms, onChanged, onClose }) {
 						)}
 						{account && <Fact label={t('debitAccount')} value={accountLabel(account, format.language)} />}
 						<Fact label={t('change.now')} value={describe(contract)} />
+						{contract.nextDueDate < `${quoted.startMonth}-01` && (
+							<Fact
+								label={t('change.stillDue', { date: contract.nextDueDate })}
+								value={format.won(contract.nextPremium)}
+							/>
+						)}
 					</Card>
 				)}
 			</QueryView>

@@ -49,8 +49,8 @@ function RepaySummary({ amount, loan }) {
 export function LoanSheet({ kind, contract, loan: loanAtOpening, onSent, onClose }) {
 	const { t } = useTranslation('loans');
 	const format = useFormat();
-	// Only a refusal updates these. If they followed the server, a retry after a lost reply would be
-	// a different request, and would move the money again.
+	// Only a refusal updates these. If they followed the server, an order whose reply was lost could fail the
+	// form's own limits, and the customer could not retry it to learn its result.
 	const [loan, setLoan] = useState(loanAtOpening);
 	const form = useZodForm(loanFormSchema(kind, loan), {
 		amount: '',

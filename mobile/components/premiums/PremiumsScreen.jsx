@@ -19,13 +19,13 @@ function MonthPicker({ instalments, count, onCount, disabled }) {
 	const { t } = useTranslation('premiums');
 	const format = useFormat();
 	const statusOf = ({ state, overdue, debit }) =>
-		state === 'pending' ? 'checking' : overdue ? 'overdue' : (debit ?? 'due');
+		state === 'pending' ? 'checking' : overdue ? 'overdue' : debit && debit !== 'held' ? 'automatic' : 'due';
 	const options = instalments.map((one, index) => ({
 		value: index,
 		label: instalmentSpan(format, one),
 		description: (
 			<Text tone={one.overdue ? 'danger' : 'muted'}>
-				{t(`status.${statusOf(one)}`, { date: one.dueDate, account: accountLabel(one, format.language) })}
+				{t(`status.${statusOf(one)}`, { date: one.dueDate })}
 			</Text>
 		),
 		trailing: (
@@ -42,6 +42,17 @@ function MonthPicker({ instalments, count, onCount, disabled }) {
 		<Field label={t('toPay')} hint={options.length > 1 && t('oldestFirst')}>
 			<ChoiceList multiple label={t('toPay')} options={options} value={ticked} onChange={change} />
 		</Field>
+	);
+}
+
+function DebitNotice({ instalments }) {
+	const { t } = useTranslation('premiums');
+	const { language } = useFormat();
+	const next = instalments.find(({ debit }) => debit);
+	if (!next) return null;
+	const params = { date: next.dueDate, amount: next.amount, account: accountLabel(next, language) };
+	return (
+		<Banner tone={next.debit === 'held' ? 'warning' : 'link'} message={t(`debit.${next.debit}`, params)} />
 	);
 }
 
@@ -85,6 +96,7 @@ function Premiums({ contract, chooser }) {
 					)
 				}
 			</QueryView>
+			{!block && <DebitNotice instalments={open} />}
 			<Text variant="heading" level={2}>
 				{t('history')}
 			</Text>

@@ -67,6 +67,7 @@ export default {
 		elsewhere: 'Now paid from {{account}}. That stays unless you pick an account here.',
 		quote: 'After the change',
 		now: 'Until then',
+		stillDue: 'Still due on {{date, date}}',
 		newPremium: 'New premium',
 		starts: 'First debit',
 		remainder: 'Due for the months left',

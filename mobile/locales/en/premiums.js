@@ -6,10 +6,14 @@ export default {
 	status: {
 		overdue: 'Overdue since {{date, date}}',
 		due: 'Due {{date, date}}',
-		scheduled: 'Auto debit on {{date, date}} from {{account}}',
-		held: 'Auto debit on {{date, date}}, only if earlier months are paid first',
-		standingOrder: 'Your existing auto debit collects it on {{date, date}}',
+		automatic: 'Auto debit on {{date, date}}',
 		checking: 'Checking with the bank',
+	},
+	debit: {
+		scheduled:
+			'{{amount, won}} will be debited from {{account}} on {{date, date}}. You need not pay it here.',
+		held: 'The auto debit on {{date, date}} is on hold. Pay the overdue premium before that day, and it goes ahead.',
+		standingOrder: 'Your existing auto debit collects this premium.',
 	},
 	nothingDue: 'Nothing to pay now',
 	next: 'The next premium is {{amount, won}} on {{date, date}}.',

@@ -67,6 +67,7 @@ export default {
 		elsewhere: '현재 {{account}} 계좌로 납입 중입니다. 계좌를 선택하지 않으면 그대로 유지됩니다.',
 		quote: '변경 내용',
 		now: '변경 전 보험료',
+		stillDue: '{{date, date}} 납입분 (변경 전)',
 		newPremium: '변경 후 보험료',
 		starts: '첫 이체일',
 		remainder: '남은 기간의 보험료',

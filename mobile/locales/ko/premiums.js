@@ -6,10 +6,14 @@ export default {
 	status: {
 		overdue: '미납 · 납입일 {{date, date}}',
 		due: '납입일 {{date, date}}',
-		scheduled: '{{date, date}} 자동이체 예정 · {{account}}',
-		held: '미납 보험료를 먼저 내셔야 {{date, date}}에 자동이체됩니다',
-		standingOrder: '{{date, date}} 기존 자동이체로 출금 예정',
+		automatic: '{{date, date}} 자동이체 예정',
 		checking: '은행에 확인 중',
+	},
+	debit: {
+		scheduled:
+			'{{date, date}}에 {{account}} 계좌에서 {{amount, won}}이 자동이체됩니다. 따로 납입하지 않으셔도 됩니다.',
+		held: '미납 보험료가 있어 {{date, date}} 자동이체가 보류되었습니다. 그 전날까지 납입하시면 예정대로 이체됩니다.',
+		standingOrder: '기존에 신청하신 자동이체로 출금됩니다.',
 	},
 	nothingDue: '지금 납입할 보험료가 없습니다',
 	next: '다음 보험료는 {{date, date}}, {{amount, won}}입니다.',
