@@ -1,5 +1,5 @@
 import { TEST_START } from '../server/testing/clock.js';
-import { expect, SMALL_PHONE, test } from './fixtures.js';
+import { expect, PHONE, SMALL_PHONE, test } from './fixtures.js';
 
 test.use({ serverOptions: { now: TEST_START } });
 
@@ -30,13 +30,21 @@ test('from a diagnosis through booking, confirmation and chat to the summary', a
 	await app.tap('Review');
 	await expect(app.screen.getByText('010-0000-0001')).toBeVisible();
 	await app.check();
-	await page.getByRole('radio', { name: /^Attach the report/ }).click();
+	const attach = page.getByRole('radio', { name: /^Attach the report/ });
+	await page.setViewportSize(SMALL_PHONE);
+	await expect(attach).toBeInViewport();
+	await page.setViewportSize(PHONE);
+	await attach.click();
 	await app.tap('Request consultation');
 	await expect(app.screen.getByText(/Your time is held/)).toBeVisible();
 
+	// Nobody confirmed it in time, so the earliest free time is offered in its place.
+	await server.db.updateTable('consultRequests').set({ preferredAt: '2027-01-06T09:00:00+09:00' }).execute();
+	await page.reload();
+	await expect(app.screen.getByText(/no expert confirmed this in time/)).toBeVisible();
 	await app.tap('Reschedule');
 	await app.screen.getByRole('radio', { name: 'Chat' }).click();
-	await app.tap('Save');
+	await app.tap('Move to Today, 11:00');
 	await expect(app.screen.getByText('By chat')).toBeVisible();
 
 	const [{ id, threadId, topics }] = (await staff('consultations', 'list')).items;

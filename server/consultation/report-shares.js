@@ -9,7 +9,6 @@ import { nameForCustomers } from './experts.js';
 // The customer's consent to sharing stands for as long as one of their shares does.
 
 const PURPOSE = 'reportSharing';
-const OPENINGS_SHOWN = 20;
 
 /** With the `id` of an earlier share it renews that one, which keeps its list of openings. */
 export async function shareReport(ctx, tx, userId, diagnosisId, id) {
@@ -66,16 +65,16 @@ export async function onConsentWithdrawn(ctx, tx, { userId, purpose }) {
 	if (purpose === 'externalPolicies') await dropUnusedConsent(ctx, tx, userId);
 }
 
-/** A share as its customer sees it, with the latest openings first. */
+/** A share as its customer sees it, with each consultant who opened it, how often and when last. */
 export async function readShare(db, userId, id) {
 	const { diagnosisId, sharedAt, endedAt } = await findOwned(db, 'reportShares', id, userId);
 	const { personName, createdAt } = await readReport(db, userId, diagnosisId);
 	const openings = await db
 		.selectFrom('reportOpenings')
-		.select(['staffName', 'at'])
+		.select(({ fn }) => ['staffName', fn.max('at').as('at'), fn.countAll().as('count')])
 		.where('shareId', '=', id)
-		.orderBy('id', 'desc')
-		.limit(OPENINGS_SHOWN)
+		.groupBy('staffName')
+		.orderBy(({ fn }) => fn.max('id'), 'desc')
 		.execute();
 	return { id, diagnosisId, personName, reportCreatedAt: createdAt, sharedAt, endedAt, openings };
 }

@@ -86,8 +86,8 @@ test('the customer sees each opening of the report, and can stop and resume shar
 	await customer.ok.post(`/consult-requests/${request.id}/attach-report`);
 	await desk.ok.get(share);
 	assert.deepEqual(
-		(await customer.ok.get(share)).openings.map(({ staffName }) => staffName),
-		['한도현', '한도현'],
+		(await customer.ok.get(share)).openings.map(({ staffName, count }) => [staffName, count]),
+		[['한도현', 2]],
 	);
 });
 

@@ -42,7 +42,8 @@ function Reports({ onShared }) {
 	}
 
 	return (
-		<Field label={t('consultation:share.title')} hint={t('consultation:share.contents')}>
+		<Field label={t('consultation:share.title')}>
+			<Text variant="label">{t('consultation:share.contents')}</Text>
 			<QueryView query={useDiagnoses()} skeleton={<Spinner />}>
 				{list}
 			</QueryView>

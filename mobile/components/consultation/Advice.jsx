@@ -1,4 +1,4 @@
-import CircleArrowRight from 'lucide-react-native/icons/circle-arrow-right';
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import { Divider, Row, Text, Widget } from '@/components/ui';
 import { useConsultationWords } from './wording';
 
@@ -19,7 +19,7 @@ export function Advice({ request, link }) {
 				</>
 			)}
 			{request.nextSteps.map(({ text, topic }, index) => (
-				<Row key={index} icon={CircleArrowRight} title={text} subtitle={topic && topicText(topic)} />
+				<Row key={index} icon={CornerDownRight} title={text} subtitle={topic && topicText(topic)} />
 			))}
 		</Widget>
 	);

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
 import { useBook } from '@/api/consultations';
-import { Banner, ChipGroup, Screen, Text, toast } from '@/components/ui';
+import { Banner, ChipGroup, Screen, Text } from '@/components/ui';
 import { Field, SubmitButton, TextField, useSubmit, useZodForm } from '@/components/ui/forms';
 import { useFormDraft } from '@/hooks/useFormDraft';
 import { ReviewSheet } from './ReviewSheet';
@@ -37,7 +37,6 @@ export function BookingForm({ report, findingId, slots, profile, onSending }) {
 				onSuccess({ id }) {
 					draft.clear();
 					setReviewed(null);
-					toast.success(t('booking.sent'));
 					router.replace(`/consultations/${id}`);
 				},
 			},

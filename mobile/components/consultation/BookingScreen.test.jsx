@@ -51,10 +51,10 @@ test('a confirmed consultation goes to the calendar, stops sharing, moves and is
 		diagnosisId,
 	});
 	await server.staff.post(`/consult-requests/${id}/confirm`, {});
-	await server.staff.get(`/report-shares/${shareId}`);
+	for (let opening = 0; opening < 2; opening++) await server.staff.get(`/report-shares/${shareId}`);
 	await renderApp({ as: loginId, path: `/consultations/${id}`, language: 'en' });
 	await shown('Life and family cover');
-	await shown(/^Opened by 정서윤/);
+	await shown(/^Opened by 정서윤 2 times/);
 
 	await tap('Add to calendar');
 	await waitFor(() => expect(device.files).toMatchObject([{ name: 'consultation.ics' }]));

@@ -1,5 +1,6 @@
 import { isOpenRequest } from '@insurance-claims/domain/consultation/requests';
 import { useLocalSearchParams } from 'expo-router';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { View } from 'react-native';
@@ -16,12 +17,14 @@ import { RequestTimeline } from './RequestTimeline';
 import { useTiming } from './useTiming';
 import { STATUS_TONES, useConsultationWords } from './wording';
 
-/** What happens next, in one sentence. */
+/** What happens next. It also confirms a booking or a move, where a toast would cover the time. */
 function NextUp({ request: { status, channel }, timing }) {
 	const { t } = useConsultationWords();
 	if (timing === 'passed') return <Banner tone="warning" message={t(`next.passed.${status}`)} />;
-	if (status === 'requested') return <Banner message={t('next.requested')} />;
-	return <Banner tone={timing === 'live' ? 'success' : 'link'} message={t(`next.${timing}.${channel}`)} />;
+	if (status === 'scheduled' && timing === 'live')
+		return <Banner tone="success" message={t(`next.live.${channel}`)} />;
+	const message = t(status === 'requested' ? 'next.requested' : `next.upcoming.${channel}`);
+	return <Banner role="status" icon={CalendarCheck} title={t(`headline.${status}`)} message={message} />;
 }
 
 function Request({ request, timing }) {

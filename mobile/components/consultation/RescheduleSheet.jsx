@@ -1,9 +1,10 @@
 import { rescheduleSchema } from '@insurance-claims/domain/consultation/schemas';
 import { useWatch } from 'react-hook-form';
 import { useReschedule, useSlots } from '@/api/consultations';
-import { QueryView, Text, toast } from '@/components/ui';
+import { QueryView, Text } from '@/components/ui';
 import { ChoiceField, FormSheet, useZodForm } from '@/components/ui/forms';
 import { NearestSlots, SlotCalendar } from './SlotPicker';
+import { useTiming } from './useTiming';
 import { useConsultationWords } from './wording';
 
 export function RescheduleSheet({ request, onClose }) {
@@ -11,14 +12,12 @@ export function RescheduleSheet({ request, onClose }) {
 	const slots = useSlots();
 	const reschedule = useReschedule(request.id);
 	const form = useZodForm(rescheduleSchema, { preferredAt: request.preferredAt, channel: request.channel });
-	const preferredAt = useWatch({ control: form.control, name: 'preferredAt' });
+	const chosen = useWatch({ control: form.control, name: 'preferredAt' });
+	const hasPassed = useTiming(request) === 'passed';
+	// A time that has passed cannot be kept, so the earliest free one stands in for it.
+	const preferredAt = (hasPassed && chosen === request.preferredAt && slots.data?.[0]?.startsAt) || chosen;
 	const setTime = (startsAt) => form.setValue('preferredAt', startsAt);
 	const isMoved = preferredAt !== request.preferredAt;
-
-	async function save(values) {
-		await reschedule.mutateAsync(values);
-		toast.success(t(isMoved ? 'change.moved' : 'common:saved'));
-	}
 
 	return (
 		<FormSheet
@@ -26,7 +25,7 @@ export function RescheduleSheet({ request, onClose }) {
 			submitLabel={isMoved ? t('change.moveTo', { when: slotText(preferredAt) }) : undefined}
 			form={form}
 			dirty={false}
-			onSubmit={save}
+			onSubmit={({ channel }) => reschedule.mutateAsync({ channel, preferredAt })}
 			onClose={onClose}
 		>
 			<Text tone="muted">{t('change.current', { when: slotText(request.preferredAt) })}</Text>

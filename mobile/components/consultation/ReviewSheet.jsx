@@ -47,16 +47,7 @@ export function ReviewSheet({ request, report, profile, booking, onTime, onSend,
 				</>
 			}
 		>
-			<Card className="py-2">
-				<Fact label={t('review.name')} value={name} />
-				{mobile && <Fact label={t('review.mobile')} value={formatMobile(mobile)} />}
-				<Fact
-					label={t('slots.when')}
-					value={`${slotText(request.preferredAt)} · ${t(`terms:channel.${request.channel}`)}`}
-				/>
-				<Passage label={t('topicsLabel')} text={request.topics.map(topicText).join('\n')} />
-				<Passage label={t('questionLabel')} text={request.question} />
-			</Card>
+			{/* First, because it must be answered and a small screen shows nothing else. */}
 			{report && (
 				<Field label={t('review.report', reportName)}>
 					<ChoiceList
@@ -78,6 +69,16 @@ export function ReviewSheet({ request, report, profile, booking, onTime, onSend,
 					/>
 				</Field>
 			)}
+			<Card className="py-2">
+				<Fact label={t('review.name')} value={name} />
+				{mobile && <Fact label={t('review.mobile')} value={formatMobile(mobile)} />}
+				<Fact
+					label={t('slots.when')}
+					value={`${slotText(request.preferredAt)} · ${t(`terms:channel.${request.channel}`)}`}
+				/>
+				<Passage label={t('topicsLabel')} text={request.topics.map(topicText).join('\n')} />
+				<Passage label={t('questionLabel')} text={request.question} />
+			</Card>
 			<Text variant="label" tone="muted">
 				{t('review.neverShared')}
 			</Text>

@@ -10,8 +10,12 @@ import { useConsultationWords } from './wording';
 
 function Openings({ openings }) {
 	const { t, format } = useConsultationWords();
-	const lines = openings.map(({ staffName, at }) =>
-		t('share.openedBy', { name: staffName, when: format.dateTime(at) }),
+	const lines = openings.map(({ staffName, at, count }) =>
+		t(count > 1 ? 'share.openedOften' : 'share.openedBy', {
+			name: staffName,
+			times: count,
+			when: format.dateTime(at),
+		}),
 	);
 	return (
 		<View className="flex-row gap-3 py-1.5">

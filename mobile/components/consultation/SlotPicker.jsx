@@ -24,21 +24,15 @@ export function SlotCalendar({ slots, value, onChange }) {
 	const { t, format } = useConsultationWords();
 	const days = slotsByDate(slots);
 	const dates = [...days.keys()];
-	const [picked, setPicked] = useState(value && seoulDate(value));
-	const date = days.has(picked) ? picked : dates[0];
+	const date = days.has(seoulDate(value)) ? seoulDate(value) : dates[0];
 	const label = t('slots.timesOn', { date: format.date(date, { weekday: true }) });
 	const options = days.get(date).map(({ startsAt }) => ({ value: startsAt, label: format.time(startsAt) }));
-
-	function pickDay(day) {
-		setPicked(day);
-		onChange(days.get(day)[0].startsAt);
-	}
 
 	return (
 		<View className="gap-3">
 			<Calendar
 				value={date}
-				onChange={pickDay}
+				onChange={(day) => onChange(days.get(day)[0].startsAt)}
 				min={dates[0]}
 				max={dates.at(-1)}
 				isDisabled={(day) => !days.has(day)}

@@ -66,7 +66,6 @@ export default {
 		questionExample: 'Which gap matters most for my family?',
 		questionHint: 'Up to {{max}} characters.',
 		review: 'Review',
-		sent: 'Your consultation is requested.',
 		alreadyTitle: 'You already have a consultation',
 		alreadyMessage: '{{when}}. You can change its time, or cancel it and book another.',
 		alreadyAction: 'See the consultation',
@@ -80,7 +79,7 @@ export default {
 		read: 'Read the report first',
 		attach: 'Attach the report',
 		keep: 'Do not attach it',
-		keepDetail: 'The expert sees only the details above.',
+		keepDetail: 'The expert sees only the details below.',
 		neverShared: 'Consultants can also read your chat with us. They never see your health-care records.',
 		send: 'Request consultation',
 	},
@@ -94,6 +93,7 @@ export default {
 		private: 'Not shared with the expert',
 		notOpened: 'No consultant has opened it.',
 		openedBy: 'Opened by {{name}}, {{when}}',
+		openedOften: 'Opened by {{name}} {{times}} times, last on {{when}}',
 		start: 'Share the report',
 		stop: 'Stop sharing',
 		stopped: 'Consultants can no longer open this report.',
@@ -102,8 +102,8 @@ export default {
 	next: {
 		requested: 'Your time is held. We will tell you as soon as an expert confirms it.',
 		upcoming: {
-			call: 'The expert will call your registered number. We will remind you an hour before.',
-			chat: 'You can join from here ten minutes early. We will remind you an hour before.',
+			call: 'The expert will call your registered number. We will remind you beforehand.',
+			chat: 'You can join from here ten minutes early. We will remind you beforehand.',
 		},
 		live: { call: 'It is time. Keep your phone nearby.', chat: 'It is time. Join the conversation below.' },
 		passed: {
@@ -123,7 +123,6 @@ export default {
 		title: 'Reschedule',
 		current: 'Your booking: {{when}}. A new time needs an expert’s confirmation.',
 		moveTo: 'Move to {{when}}',
-		moved: 'Your new time is requested.',
 		keeps: 'Your present time stays booked.',
 	},
 	cancel: {

@@ -7,7 +7,7 @@ export default {
 	openPhoto: '사진 크게 보기',
 	earlier: '이전 대화 보기',
 	newMessages: '새 메시지',
-	reconnecting: '다시 연결하는 중… 연결되면 자동으로 보내 드립니다.',
+	reconnecting: '다시 연결하는 중… 연결되면 전송됩니다.',
 	typing: '상담사가 입력하고 있습니다…',
 	consultationOn: '예약하신 상담 시간입니다',
 	hours: '상담 시간: {{days}} {{opensAt}}–{{closesAt}} (공휴일 제외)',
