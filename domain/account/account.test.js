@@ -61,6 +61,13 @@ test('identity details and codes are taken as people type them', () => {
 	const typed = { name: ' 김하늘 '.normalize('NFD'), birthDate: '1988.7.1', mobile: '+82 10 1234 5678' };
 	assert.deepEqual(schema.parse(typed), { name: '김하늘', birthDate: '1988-07-01', mobile: '01012345678' });
 	assert.deepEqual(problems(schema, { ...typed, birthDate: '20270107' }), ['invalid_birth_date']);
+	const born = (birthDate) => schema.parse({ ...typed, birthDate }).birthDate;
+	assert.deepEqual(['880701', '０４０２２９', '270107'].map(born), [
+		'1988-07-01',
+		'2004-02-29',
+		'1927-01-07',
+	]);
+	assert.deepEqual(problems(schema, { ...typed, birthDate: '881301' }), ['invalid_date']);
 	assert.deepEqual(codeSchema.parse({ code: '１２３ 456' }), { code: '123456' });
 	assert.deepEqual(problems(codeSchema, { code: '12345' }), ['invalid_code']);
 });

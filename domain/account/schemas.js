@@ -30,10 +30,19 @@ export const newAccountSchema = z
 	})
 	.superRefine(checkNewPassword);
 
+/** Koreans know their birth date as the six digits that open their resident number. */
+function withCentury(digits, today) {
+	if (!/^\d{6}$/.test(digits)) return digits;
+	return `${`20${digits}` <= today.replaceAll('-', '') ? 20 : 19}${digits}`;
+}
+
 export const identitySchema = (today) =>
 	z.object({
 		name: lineField(50),
-		birthDate: dateField.refine((date) => date >= '1900-01-01' && date <= today(), 'invalid_birth_date'),
+		birthDate: lineField(40)
+			.overwrite((text) => withCentury(text, today()))
+			.pipe(dateField)
+			.refine((date) => date >= '1900-01-01' && date <= today(), 'invalid_birth_date'),
 		mobile: mobileField,
 	});
 

@@ -14,13 +14,16 @@ const OPTIONS = {
 export const canUseBiometrics = async () =>
 	(await LocalAuthentication.getEnrolledLevelAsync()) === LocalAuthentication.SecurityLevel.BIOMETRIC_STRONG;
 
-export const guardToken = (token, prompt) =>
-	SecureStore.setItemAsync(KEY, token, { ...OPTIONS, authenticationPrompt: prompt });
+export const deleteGuardedToken = () => SecureStore.deleteItemAsync(KEY, OPTIONS);
+
+export async function guardToken(token, prompt) {
+	// iOS would update an earlier token, even one from before a reinstall, under that token's old biometrics.
+	await deleteGuardedToken();
+	await SecureStore.setItemAsync(KEY, token, { ...OPTIONS, authenticationPrompt: prompt });
+}
 
 /** Shows the phone's own check. Throws if it fails; gives null once the enrolled biometrics have changed. */
 export const readGuardedToken = (prompt) =>
 	SecureStore.getItemAsync(KEY, { ...OPTIONS, authenticationPrompt: prompt });
-
-export const deleteGuardedToken = () => SecureStore.deleteItemAsync(KEY, OPTIONS);
 
 export const phoneName = () => modelName || 'Phone';

@@ -17,7 +17,11 @@ export async function openCipher(accountId) {
 	const key = await accountKey(accountId);
 	return {
 		seal: async (bytes) => (await aesEncryptAsync(bytes, key)).combined(),
-		unseal: async (sealed) => aesDecryptAsync(AESSealedData.fromCombined(sealed), key),
+		async unseal(bytes) {
+			const sealed = AESSealedData.fromCombined(bytes);
+			// On Android the library returns its whole output buffer, which older versions make a tag too long.
+			return (await aesDecryptAsync(sealed, key)).subarray(0, bytes.length - sealed.ivSize - sealed.tagSize);
+		},
 	};
 }
 

@@ -12,8 +12,8 @@ import { selectUnsentMessageCount, unsentMessagesSlice } from './unsentMessagesS
 
 /** Readable, and shared by everyone who uses the device. */
 const DEVICE_SLICES = [displaySlice, largeTextSlice];
-/** Encrypted per account, and wiped at sign-out. */
-const ACCOUNT_SLICES = [claimDraftsSlice, unsentMessagesSlice, formDraftsSlice, openRequestsSlice];
+/** Encrypted per account, and wiped at sign-out. Each needs a rule in joinWork.js. */
+export const ACCOUNT_SLICES = [claimDraftsSlice, unsentMessagesSlice, formDraftsSlice, openRequestsSlice];
 
 /** What signing out would lose. */
 export const selectUnsentWork = (state) => ({
@@ -32,12 +32,12 @@ export const store = configureStore({
 });
 
 /** Stored fields go over the initial ones, so a field added in a later release gets its default. */
-function replaceSlices(slices, stored) {
+function withDefaults(slices, stored) {
 	const entries = slices.map(({ reducerPath, getInitialState }) => {
 		const [initial, kept] = [getInitialState(), stored?.[reducerPath]];
 		return [reducerPath, Array.isArray(initial) ? (kept ?? initial) : { ...initial, ...kept }];
 	});
-	store.dispatch(slicesReplaced(Object.fromEntries(entries)));
+	return Object.fromEntries(entries);
 }
 
 const writers = new Set();
@@ -46,16 +46,21 @@ const writers = new Set();
 export const flushStore = () => Promise.all([...writers].map((writer) => writer.flush()));
 
 // redux-persist's reader and writer are used directly, because persistReducer cannot change its storage.
-async function keepSlices(slices, config) {
-	replaceSlices(slices, await getStoredState(config).catch(() => null));
+
+export const readSlices = async (slices, config) => withDefaults(slices, await getStoredState(config));
+
+/** Starts the slices from `state` and keeps saving them. Returns a function that saves and empties them. */
+export function keepSlices(slices, state, config) {
 	const writer = createPersistoid({ ...config, whitelist: slices.map((slice) => slice.reducerPath) });
 	const unsubscribe = store.subscribe(() => writer.update(store.getState()));
 	writers.add(writer);
+	store.dispatch(slicesReplaced(withDefaults(slices, state)));
 	return () => {
 		unsubscribe();
 		writers.delete(writer);
-		writer.flush();
-		replaceSlices(slices, null);
+		const saved = writer.flush();
+		store.dispatch(slicesReplaced(withDefaults(slices, null)));
+		return saved;
 	};
 }
 
@@ -65,13 +70,7 @@ export async function keepDeviceSlices() {
 	const stopEarlier = stopDeviceSlices;
 	stopDeviceSlices = null;
 	stopEarlier?.();
-	stopDeviceSlices = await keepSlices(DEVICE_SLICES, {
-		storage: AsyncStorage,
-		keyPrefix: `${STORAGE_FORMAT}/`,
-		key: 'device',
-	});
+	const config = { storage: AsyncStorage, keyPrefix: `${STORAGE_FORMAT}/`, key: 'device' };
+	const stored = await readSlices(DEVICE_SLICES, config).catch(() => null);
+	stopDeviceSlices = keepSlices(DEVICE_SLICES, stored, config);
 }
-
-/** Returns a function that saves the account's slices and empties them. */
-export const keepAccountSlices = (storage, writeFailHandler) =>
-	keepSlices(ACCOUNT_SLICES, { storage, writeFailHandler, keyPrefix: '', key: 'store' });

@@ -16,7 +16,11 @@ jest.mock('expo-secure-store', () => {
 			if (requireAuthentication && phone.biometrics === 'changed') return null;
 			return working().get(key) ?? null;
 		},
-		setItemAsync: async (key, value) => void working().set(key, value),
+		async setItemAsync(key, value, { requireAuthentication } = {}) {
+			// As on iOS, where writing over a guarded value needs the biometrics that guarded it.
+			if (requireAuthentication && working().has(key)) throw new Error('Authentication failed.');
+			working().set(key, value);
+		},
 		deleteItemAsync: async (key) => void working().delete(key),
 	};
 });
@@ -44,17 +48,21 @@ jest.mock('expo-crypto', () => {
 			generate: async () => keyOf(randomBytes(32)),
 			import: async (text, encoding) => keyOf(Buffer.from(text, encoding)),
 		},
-		AESSealedData: { fromCombined: (bytes) => Buffer.from(bytes) },
+		AESSealedData: { fromCombined: (bytes) => ({ sealed: Buffer.from(bytes), ivSize: 12, tagSize: 16 }) },
 		async aesEncryptAsync(bytes, key) {
 			const iv = randomBytes(12);
 			const cipher = createCipheriv('aes-256-gcm', key.bytes, iv);
 			const sealed = Buffer.concat([iv, cipher.update(bytes), cipher.final(), cipher.getAuthTag()]);
 			return { combined: async () => new Uint8Array(sealed) };
 		},
-		async aesDecryptAsync(sealed, key) {
+		async aesDecryptAsync({ sealed, tagSize }, key) {
 			const decipher = createDecipheriv('aes-256-gcm', key.bytes, sealed.subarray(0, 12));
 			decipher.setAuthTag(sealed.subarray(-16));
-			return new Uint8Array(Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final()]));
+			// Older Android versions leave room for a tag at the end.
+			const padding = Buffer.alloc(require('react-native').Platform.OS === 'android' ? tagSize : 0);
+			return new Uint8Array(
+				Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final(), padding]),
+			);
 		},
 	};
 });
@@ -71,25 +79,15 @@ jest.mock('@react-native-community/netinfo', () => {
 });
 
 jest.mock('@/device/sealedFiles', () => {
-	const { mkdtempSync, readFileSync, rmSync, writeFileSync } = require('node:fs');
-	const { fileURLToPath, pathToFileURL } = require('node:url');
 	const { phone } = require('./phone');
 	return {
 		openFolder: (accountId) => ({
-			has: async (name) => phone.documents.has(`${accountId}/${name}`),
 			read: async (name) => phone.documents.get(`${accountId}/${name}`) ?? null,
 			write: async (name, bytes) => void phone.documents.set(`${accountId}/${name}`, bytes),
 			remove: async (name) => void phone.documents.delete(`${accountId}/${name}`),
 		}),
 		async destroyFolder(accountId) {
 			for (const path of phone.documents.keys()) if (path.startsWith(accountId)) phone.documents.delete(path);
-		},
-		readUri: async (uri) => new Uint8Array(readFileSync(fileURLToPath(uri))),
-		lendUri(name, bytes) {
-			const folder = mkdtempSync(`${require('node:os').tmpdir()}/opened-`);
-			writeFileSync(`${folder}/${name}`, bytes);
-			const release = () => rmSync(folder, { recursive: true, force: true });
-			return { uri: pathToFileURL(`${folder}/${name}`).href, release };
 		},
 	};
 });

@@ -25,14 +25,20 @@ function TimeLeft({ until }) {
 	);
 }
 
-function CodeForm({ check, onPassed }) {
+function CodeForm({ check, onPassed, onEdit }) {
 	const { t } = useTranslation('account');
 	const form = useZodForm(codeSchema, { code: '' });
 	const { field, fieldState } = useController({ control: form.control, name: 'code' });
 	// A code works once, so a retry of what follows it must use the proof that it gave.
 	const proof = useRef(null);
 	const submission = useSubmit(form, async ({ code }) => {
-		proof.current ??= await confirmCode(check.id, code);
+		try {
+			proof.current ??= await confirmCode(check.id, code);
+		} catch (error) {
+			// The code was right, so only the details can be put right.
+			if (error.code === 'identity_mismatch') onEdit(error);
+			throw error;
+		}
 		await onPassed(proof.current);
 	});
 
@@ -61,13 +67,16 @@ function CodeForm({ check, onPassed }) {
 	);
 }
 
-/** Takes the code of a started `check`. `onPassed({ identityToken, loginId })` may throw, which is shown. */
+/**
+ * Takes the code of a started `check`. `onPassed({ identityToken, loginId })` may throw, which is shown.
+ * `onEdit(refusal)` goes back to the details, with the carrier's refusal of them or null.
+ */
 export function CodeStep({ check, onPassed, onResend, onEdit }) {
 	const { t } = useTranslation('account');
 	const resend = useMutation({ mutationFn: onResend });
 	return (
 		<View className="gap-4">
-			<CodeForm key={check.id} check={check} onPassed={onPassed} />
+			<CodeForm key={check.id} check={check} onPassed={onPassed} onEdit={onEdit} />
 			<FormError error={resend.error} />
 			<View className="gap-1">
 				<Button
@@ -76,7 +85,7 @@ export function CodeStep({ check, onPassed, onResend, onEdit }) {
 					loading={resend.isPending}
 					onPress={() => resend.mutate()}
 				/>
-				<Button variant="link" label={t('code.edit')} onPress={onEdit} />
+				<Button variant="link" label={t('code.edit')} onPress={() => onEdit(null)} />
 			</View>
 		</View>
 	);

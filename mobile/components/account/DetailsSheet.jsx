@@ -5,7 +5,15 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { startOwnCheck, useChangeDetails } from '@/api/account';
 import { toast } from '@/components/ui';
-import { CheckboxField, Sheet, SubmitButton, TextField, useSubmit, useZodForm } from '@/components/ui/forms';
+import {
+	CheckboxField,
+	FormError,
+	Sheet,
+	SubmitButton,
+	TextField,
+	useSubmit,
+	useZodForm,
+} from '@/components/ui/forms';
 import { useFormDraft } from '@/hooks/useFormDraft';
 import { CodeStep } from './CodeStep';
 import { MobileField } from './IdentityCheck';
@@ -23,10 +31,16 @@ export function DetailsSheet({ profile, onClose }) {
 	const draft = useFormDraft('personal-details', form);
 	const change = useChangeDetails();
 	const [check, setCheck] = useState(null);
+	const [refusal, setRefusal] = useState(null);
 
 	function close() {
 		draft.clear();
 		onClose();
+	}
+
+	function edit(reason) {
+		setRefusal(reason);
+		setCheck(null);
 	}
 
 	const sendCode = async (changes) => setCheck({ ...(await startOwnCheck(changes.mobile)), changes });
@@ -54,10 +68,11 @@ export function DetailsSheet({ profile, onClose }) {
 					check={check}
 					onPassed={(proof) => save(check.changes, proof)}
 					onResend={() => sendCode(check.changes)}
-					onEdit={() => setCheck(null)}
+					onEdit={edit}
 				/>
 			) : (
 				<>
+					<FormError error={refusal} />
 					<MobileField form={form} hint={t('profile.mobileHint')} />
 					<TextField
 						form={form}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { startIdentityCheck } from '@/api/account';
 import { Text } from '@/components/ui';
-import { SubmitButton, TextField, useSubmit, useZodForm } from '@/components/ui/forms';
+import { FormError, SubmitButton, TextField, useSubmit, useZodForm } from '@/components/ui/forms';
 import { useFormat } from '@/hooks/useFormat';
 import { CodeStep } from './CodeStep';
 
@@ -22,29 +22,29 @@ export function IdentityCheck({ intro, hidden = false, onPassed }) {
 	const { today } = useFormat();
 	const form = useZodForm(identitySchema(today), { name: '', birthDate: '', mobile: '' });
 	const [check, setCheck] = useState(null);
+	const [refusal, setRefusal] = useState(null);
 	const start = async (details) => setCheck({ ...(await startIdentityCheck(details)), details });
 	const submission = useSubmit(form, start);
 	const thenFocus = (name) => ({ submitBehavior: 'submit', onSubmitEditing: () => form.setFocus(name) });
 
+	function edit(reason) {
+		setRefusal(reason);
+		setCheck(null);
+	}
+
 	async function pass(proof) {
 		await onPassed(proof);
-		setCheck(null);
+		edit(null);
 	}
 
 	if (hidden) return null;
 	if (check) {
-		return (
-			<CodeStep
-				check={check}
-				onPassed={pass}
-				onResend={() => start(check.details)}
-				onEdit={() => setCheck(null)}
-			/>
-		);
+		return <CodeStep check={check} onPassed={pass} onResend={() => start(check.details)} onEdit={edit} />;
 	}
 	return (
 		<View className="gap-4">
 			<Text tone="muted">{intro}</Text>
+			<FormError error={refusal} />
 			<TextField form={form} name="name" label={t('name')} autoComplete="name" {...thenFocus('birthDate')} />
 			<TextField
 				form={form}

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { Button, confirm } from '@/components/ui';
+import { countUnsentWork } from '@/lib/session/accountData';
 import { signOut } from '@/lib/session/lifecycle';
-import { selectUnsentWork, store } from '@/store';
 
 /** Signs out, with or without a connection. It asks first when that would lose work. */
 export function SignOutButton(props) {
 	const { t } = useTranslation('account');
 
 	async function press() {
-		const unsent = Object.entries(selectUnsentWork(store.getState())).filter(([, count]) => count > 0);
+		const unsent = Object.entries(await countUnsentWork()).filter(([, count]) => count > 0);
 		const lines = unsent.map(([kind, count]) => `• ${t(`signOut.unsent.${kind}`, { count })}`);
 		const agreed =
 			unsent.length === 0 ||

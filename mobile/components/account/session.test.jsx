@@ -8,11 +8,14 @@ import { api, getJson } from '@/api/client';
 import { queryClient } from '@/api/queryClient';
 import { sendOnce } from '@/api/useAction';
 import { startCrashReports } from '@/device/crashReports';
+import { accountStorage } from '@/lib/session/accountData';
 import { credentials } from '@/lib/session/credentials';
 import { signInWithPassword, signOut } from '@/lib/session/lifecycle';
 import { session } from '@/lib/session/state';
 import { keepFile } from '@/lib/storage/accountFiles';
+import texts from '@/locales/en/account';
 import { store } from '@/store';
+import { draftEdited, photoQueued } from '@/store/claimDraftsSlice';
 import { fill, renderApp, restartApp, serverForTests, tap } from '@/testing/app';
 import { announceNetwork, phone } from '@/testing/phone';
 
@@ -259,6 +262,7 @@ test('a call keeps its key through the password prompt, a lost reply and a resta
 
 test('biometrics unlock online and offline, and fall back to the password', async () => {
 	phone.biometrics = 'enrolled';
+	phone.secureStore.set('biometric-token', 'left by an earlier install');
 	await renderApp({ path: '/profile' });
 	await fill('Login ID', 'demo');
 	await tap('Use my fingerprint or face next time', 'checkbox');
@@ -320,6 +324,39 @@ test('nothing readable is stored; an offline sign-out warns, wipes, and revokes 
 	await waitFor(() => expect(asBefore()).rejects.toThrow(/session_ended/));
 });
 
+test("a start joins a closed tab's photos and edits to the same claim", async () => {
+	await openProfile();
+	server.goOffline();
+	const [earlier, later] = [{ version: 2 }, { version: 3 }];
+	const photos = [{ id: 'theirs' }];
+	const left = { saved: earlier, edits: { hospital: 'A', step: 3 }, unanswered: [], photos, problem: null };
+	const record = JSON.stringify({ claimDrafts: JSON.stringify({ unsent: { claim: left } }) });
+	await accountStorage().setItem('work/0-closed', record);
+	act(() => {
+		store.dispatch(draftEdited({ id: 'claim', saved: later, edits: { step: 4 } }));
+		store.dispatch(photoQueued({ id: 'claim', photo: { id: 'ours' } }));
+	});
+
+	await restartApp({ path: '/profile' });
+	expect(store.getState().claimDrafts.unsent.claim).toMatchObject({
+		saved: earlier,
+		edits: { hospital: 'A', step: 4 },
+		photos: [{ id: 'theirs' }, { id: 'ours' }],
+	});
+	expect(await accountStorage().getItem('work/0-closed')).toBeNull();
+});
+
+test('a cache entry that the system will not give up does not spare the others', async () => {
+	const refuse = () => {
+		throw new Error('Operation not permitted');
+	};
+	const [snapshots, downloads] = [refuse, jest.fn()].map((remove) => ({ exists: true, delete: remove }));
+	const Paths = { cache: { list: () => [snapshots, downloads] } };
+	Object.assign(require('expo-file-system'), { Paths, Directory: class {} });
+	await jest.requireActual('@/device/sealedFiles').destroyFolder('account');
+	expect(downloads.delete).toHaveBeenCalled();
+});
+
 test('a crash report carries no marker, whether from a failed call or from what the code was handling', async () => {
 	await openProfile();
 	const failure = await api
@@ -341,7 +378,7 @@ test('a crash report carries no marker, whether from a failed call or from what 
 	expect(JSON.stringify(event)).not.toMatch(/MARKER|C73|7351928465012|Bearer/);
 });
 
-test('five wrong passwords count down to a lock, and a reset gets the customer in', async () => {
+test('five wrong passwords count down to a lock, and a reset gets the customer in, past a mistyped name', async () => {
 	await renderApp();
 	await fill('Login ID', 'demo');
 	for (const left of [4, 3, 2, 1]) {
@@ -352,7 +389,13 @@ test('five wrong passwords count down to a lock, and a reset gets the customer i
 	await screen.findByText(/locked for 30 min, until \d\d:\d\d/);
 
 	await userEvent.press(screen.getByText('Forgot your ID or password?'));
-	await askForCode({ name: '김하늘', birthDate: '1988-07-01', mobile: '010-0000-0001' });
+	await askForCode({ name: '김하눌', birthDate: '880701', mobile: '010-0000-0001' });
+	await tap('Fill it in');
+	await tap('Confirm');
+	await screen.findByDisplayValue('김하눌');
+	expect(screen.getByText(texts.errors.identity_mismatch)).toBeOnTheScreen();
+	await fill('Name', '김하늘');
+	await tap('Send code');
 	await tap('Fill it in');
 	await tap('Confirm');
 	await fill('New password', PASSWORD);

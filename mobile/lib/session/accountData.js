@@ -1,6 +1,7 @@
 import { keepQueryCache, queryClient } from '@/api/queryClient';
 import { openAccountStorage } from '@/lib/storage/accountStorage';
-import { keepAccountSlices } from '@/store';
+import { selectUnsentWork } from '@/store';
+import { keepAccountWork, readAllWork } from '@/store/accountWork';
 import { session } from './state';
 
 // The one account whose storage, slices and cached replies are in use.
@@ -17,9 +18,9 @@ export function accountStorage() {
 export async function closeAccountData() {
 	const closing = open;
 	open = null;
-	closing?.stops.forEach((stop) => stop());
+	const stopping = closing?.stops.map((stop) => stop()) ?? [];
 	queryClient.clear();
-	await closing?.storage.close();
+	await Promise.all([...stopping, closing?.storage.close()]);
 }
 
 export async function openAccountData(accountId) {
@@ -27,12 +28,15 @@ export async function openAccountData(accountId) {
 	await closeAccountData();
 	const storage = await openAccountStorage(accountId);
 	const stops = await Promise.all([
-		keepAccountSlices(storage, reportFailure),
+		keepAccountWork(storage, reportFailure),
 		keepQueryCache(storage, reportFailure),
 	]);
 	open = { accountId, storage, stops };
 	session.update({ storageFailed: !storage.durable });
 }
+
+/** What signing out would lose, as a count of each kind. */
+export const countUnsentWork = async () => selectUnsentWork(await readAllWork(accountStorage()));
 
 export const loadUser = () =>
 	accountStorage()

@@ -21,11 +21,17 @@ function fromBase64(text) {
 	return bytes;
 }
 
-// A shelf holds bytes by name: has, read, write and remove.
+async function storedKeys(accountId) {
+	return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefixOf(accountId)));
+}
+
+// A shelf holds bytes by name: read, write and remove.
 
 function valueShelf(accountId) {
 	const key = (name) => prefixOf(accountId) + name;
 	return {
+		names: async () =>
+			(await storedKeys(accountId)).map((stored) => stored.slice(prefixOf(accountId).length)),
 		read: (name) => AsyncStorage.getItem(key(name)).then((text) => text && fromBase64(text)),
 		write: (name, bytes) => AsyncStorage.setItem(key(name), toBase64(bytes)),
 		remove: (name) => AsyncStorage.removeItem(key(name)),
@@ -35,7 +41,7 @@ function valueShelf(accountId) {
 function memoryShelf() {
 	const held = new Map();
 	return {
-		has: async (name) => held.has(name),
+		names: async () => [...held.keys()],
 		read: async (name) => held.get(name) ?? null,
 		write: async (name, bytes) => void held.set(name, bytes),
 		remove: async (name) => void held.delete(name),
@@ -70,10 +76,10 @@ export async function openAccountStorage(accountId) {
 
 	return {
 		durable: Boolean(cipher),
+		itemNames: values.names,
 		getItem: (name) => values.read(name).then((bytes) => bytes && new TextDecoder().decode(bytes)),
 		setItem: (name, text) => inTurn(() => values.write(name, new TextEncoder().encode(text))),
 		removeItem: (name) => inTurn(() => values.remove(name)),
-		hasFile: files.has,
 		readFile: files.read,
 		writeFile: (name, bytes) => inTurn(() => files.write(name, bytes)),
 		removeFile: (name) => inTurn(() => files.remove(name)),
@@ -86,9 +92,9 @@ export async function openAccountStorage(accountId) {
 
 /** Each part is tried even if another fails: without its key, whatever remains is unreadable. */
 export async function wipeAccountStorage(accountId) {
-	const removeValues = async () => {
-		const keys = await AsyncStorage.getAllKeys();
-		await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(prefixOf(accountId))));
-	};
-	await Promise.allSettled([destroyCipher(accountId), removeValues(), destroyFolder(accountId)]);
+	await Promise.allSettled([
+		destroyCipher(accountId),
+		storedKeys(accountId).then((keys) => AsyncStorage.multiRemove(keys)),
+		destroyFolder(accountId),
+	]);
 }

@@ -61,7 +61,7 @@ export default {
 	},
 	prompt: {
 		title: 'Confirm your password',
-		message: 'To keep your money and your account safe, enter your password again.',
+		message: 'To keep your money and your account safe, enter your current password.',
 	},
 	profile: {
 		title: 'Personal details',

@@ -61,7 +61,7 @@ export default {
 	},
 	prompt: {
 		title: '비밀번호 확인',
-		message: '안전한 거래를 위해 비밀번호를 한 번 더 입력해 주세요.',
+		message: '안전을 위해 현재 사용 중인 로그인 비밀번호를 입력해 주세요.',
 	},
 	profile: {
 		title: '내 정보',
