@@ -76,6 +76,39 @@ test('an impossible reading is refused with its range, and a day can be correcte
 	expect((await api.get(`/health-programmes/${id}/readings`)).items).toHaveLength(1);
 });
 
+test('a parent added on the form gets a programme with goals and readings of her own', async () => {
+	const { as, api } = await addMember();
+	await renderApp({ as, path: '/health/services/digital-programme' });
+	await tap('Apply for a family member');
+	await tap('Add a family member');
+	await fill('Name', '김순자');
+	await fill('Birth date', '1961.2.3');
+	await tap('Female', 'radio');
+	await tap('Parent', 'radio');
+	await tap('Save');
+	await tap(/I agree for 김순자/, 'checkbox');
+	await tap('Join the programme');
+
+	await tap(/^Goals/);
+	await tap('5,000 steps');
+	await tap('Save');
+	await sees('5,000 steps · 7h');
+	await tap('Me', 'radio');
+	await sees('7,000 steps · 7h');
+
+	await tap('김순자', 'radio');
+	await tap(/All readings/);
+	await tap('Add a day');
+	await tap('Previous month');
+	await tap(/^\w+ 15 /, 'radio');
+	await tap('8h');
+	await tap('Save');
+	await sees('Saved');
+	const { items } = await api.get('/health-programmes');
+	const readings = await Promise.all(items.map(({ id }) => api.get(`/health-programmes/${id}/readings`)));
+	expect(readings.map((page) => page.items.map(({ sleepHours }) => sleepHours))).toEqual([[], [8]]);
+});
+
 test('nearby asks the phone for its location, and recovers from a refusal and a failure', async () => {
 	await renderApp({ as: (await addMember()).as, path: '/health/nearby' });
 	await tap('Open device settings');

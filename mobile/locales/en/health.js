@@ -18,6 +18,7 @@ export default {
 		inProgress: 'In progress',
 		alreadyOpen: 'There is already an open application for this person.',
 		apply: 'Apply',
+		applyForFamily: 'Apply for a family member',
 		resume: 'Continue your application',
 		seeApplication: 'See the application',
 	},

@@ -18,6 +18,7 @@ export default {
 		inProgress: '진행 중',
 		alreadyOpen: '이미 진행 중인 신청이 있습니다.',
 		apply: '신청하기',
+		applyForFamily: '가족 대신 신청하기',
 		resume: '이어서 신청하기',
 		seeApplication: '신청 내역 보기',
 	},

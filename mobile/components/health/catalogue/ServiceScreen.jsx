@@ -16,9 +16,23 @@ function MainAction({ service, onApply }) {
 	if (service.people.some(canApply))
 		return <Button label={t(hasDraft ? 'service.resume' : 'service.apply')} onPress={onApply} />;
 	const id = service.people.find((person) => person.openApplicationId)?.openApplicationId;
-	if (!id) return <Button label={t('service.apply')} disabledReason={obstacleOf(t, service.people[0])} />;
+	const [self] = service.people;
 	const label = t(service.id === PROGRAMME_ID ? 'programme.open' : 'service.seeApplication');
-	return <Button label={label} href={applicationPath({ id, serviceId: service.id })} />;
+	// The form can add a family member, who may meet conditions that nobody listed does.
+	const isOpenToFamily =
+		!service.eligibility.selfOnly && !self.unmet.some(({ code }) => code === 'needsContract');
+	return (
+		<>
+			{id ? (
+				<Button label={label} href={applicationPath({ id, serviceId: service.id })} />
+			) : (
+				<Button label={t('service.apply')} disabledReason={obstacleOf(t, self)} />
+			)}
+			{isOpenToFamily && (
+				<Button variant="link" size="small" label={t('service.applyForFamily')} onPress={onApply} />
+			)}
+		</>
+	);
 }
 
 export function ServiceScreen() {

@@ -70,6 +70,7 @@ export function TodayCard({ programme }) {
 				))}
 			</View>
 			<Button
+				needsServer
 				variant={done ? 'secondary' : 'primary'}
 				label={t(done ? 'checkIn.editToday' : 'checkIn.today')}
 				onPress={() => setDate(today.date)}
