@@ -83,7 +83,8 @@ test('acceptance checks 2 and 3: a re-claim takes six taps from Home, and is abs
 	await pickToday(page);
 	await choose(page, RECEIPT, 'Take a photo');
 	await expect(app.screen.getByText('Receipt 1')).toBeVisible();
-	await app.tap('Next');
+	// The second tap lands where "Submit claim" appears, and must not file the claim.
+	await page.getByRole('button', { name: 'Next' }).dblclick({ delay: 30 });
 	await app.tap('Submit claim');
 	await expect(app.screen.getByText('Claim submitted')).toBeVisible();
 

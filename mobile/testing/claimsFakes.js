@@ -2,16 +2,22 @@
 
 jest.mock('expo-image-picker', () => {
 	const { camera } = require('./camera');
-	const answer = (status) => ({ status, granted: status === 'granted' });
+	const answer = (status) => ({
+		status,
+		granted: status === 'granted',
+		canAskAgain: status !== 'denied' || camera.canAskAgain,
+	});
 
 	function launch() {
 		const assets = camera.next.splice(0).map(({ name, bytes, width, height }) => {
-			const uri = `file:///cache/${require('node:crypto').randomUUID()}`;
+			const uri = `file:///cache/ImagePicker/${require('node:crypto').randomUUID()}`;
 			camera.cache.set(uri, bytes);
 			return { uri, fileName: name, width, height };
 		});
 		const result = assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
 		if (!camera.closesApp) return Promise.resolve(result);
+		// Android recovers a copy, and leaves the file that the camera wrote.
+		for (const { uri } of assets) camera.cache.set(`${uri}.shot`, camera.cache.get(uri));
 		Object.assign(camera, { closesApp: false, pendingResult: result });
 		return new Promise(() => {});
 	}
@@ -22,7 +28,7 @@ jest.mock('expo-image-picker', () => {
 		getCameraPermissionsAsync: async () => answer(camera.permissions.camera),
 		getMediaLibraryPermissionsAsync: async () => answer(camera.permissions.album),
 		async requestCameraPermissionsAsync() {
-			if (camera.permissions.camera === 'undetermined') camera.permissions.camera = 'granted';
+			if (answer(camera.permissions.camera).canAskAgain) camera.permissions.camera = 'granted';
 			return answer(camera.permissions.camera);
 		},
 		async getPendingResultAsync() {
@@ -65,6 +71,11 @@ jest.mock('expo-image-manipulator', () => {
 jest.mock('expo-file-system', () => {
 	const { camera } = require('./camera');
 	return {
+		Paths: { cache: 'file:///cache' },
+		Directory: function Directory(parent, name) {
+			const files = [...camera.cache.keys()].filter((uri) => uri.startsWith(`${parent}/${name}/`));
+			return { exists: files.length > 0, delete: () => files.forEach((uri) => camera.cache.delete(uri)) };
+		},
 		File: function File(uri) {
 			return { exists: camera.cache.has(uri), delete: () => camera.cache.delete(uri) };
 		},

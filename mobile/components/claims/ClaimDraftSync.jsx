@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
-import { useFiledClaims, useSavedDrafts } from '@/api/claims';
+import { useBankAccounts } from '@/api/bankAccounts';
+import { useFiledClaims, useReclaimOffer, useSavedDrafts } from '@/api/claims';
 import { toast } from '@/components/ui/toast';
 import { useOnline } from '@/hooks/useOnline';
 import { recoverPick, unmaskedCard } from '@/lib/claims/photos';
@@ -28,9 +29,11 @@ function selectOutbox(state) {
 export default function ClaimDraftSync() {
 	const online = useOnline();
 	const outbox = useSelector(selectOutbox);
-	// Keeps both lists stored, so that they open offline even if the Claims tab was never visited.
+	// Keeps these stored, so that claims can be read and drafted offline by someone who never opened them.
 	useFiledClaims();
 	useSavedDrafts();
+	useReclaimOffer();
+	useBankAccounts();
 
 	useEffect(() => {
 		const ids = JSON.parse(outbox).map(([id]) => id);

@@ -82,7 +82,10 @@ function FiledClaim({ claim, query }) {
 				</>
 			)}
 			{claim.rejectionReason ? (
-				<Banner tone="danger" title={t('detail.rejectedTitle')} message={claim.rejectionReason} />
+				<Banner tone="danger">
+					<Text variant="heading">{t('detail.rejectedTitle')}</Text>
+					<Text selectable>{claim.rejectionReason}</Text>
+				</Banner>
 			) : null}
 			<Progress claim={claim} />
 			<Details claim={claim} />

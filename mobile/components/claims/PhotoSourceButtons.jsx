@@ -3,7 +3,8 @@ import Images from 'lucide-react-native/icons/images';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Banner, Button, Text } from '@/components/ui';
+import { Banner, Button } from '@/components/ui';
+import { allowCamera } from '@/device/photos';
 import { openDeviceSettings } from '@/device/settings';
 import { usePhotoSources } from '@/hooks/usePhotoSources';
 
@@ -45,9 +46,13 @@ export function PhotoSourceButtons({ onPick }) {
 				))}
 			</View>
 			{!sources.includes('camera') && (
-				<Text variant="label" tone="muted">
-					{t('photos.cameraOff')}
-				</Text>
+				<Banner
+					tone="muted"
+					message={t('photos.cameraOff')}
+					action={
+						allowCamera && { label: t('photos.allowCamera'), onPress: () => allowCamera().then(recheck) }
+					}
+				/>
 			)}
 		</View>
 	);

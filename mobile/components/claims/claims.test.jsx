@@ -120,8 +120,11 @@ test('acceptance check 5: without the camera only the album is offered; without 
 	const id = await openDraft({ step: 4 });
 	await sees('Choose from album');
 	expect(screen.queryByText('Take a photo')).toBeNull();
+	camera.canAskAgain = true;
+	await tap('Allow the camera');
+	await sees('Take a photo');
 
-	camera.permissions.album = 'denied';
+	camera.permissions = { camera: 'denied', album: 'denied' };
 	await restartApp({ path: `/claims/drafts/${id}` });
 	await tap('Open device settings');
 	expect(openSettings).toHaveBeenCalled();
@@ -145,6 +148,22 @@ test('a missing document and files that cannot be used are named, and the good o
 	await tap('Remove Receipt 1');
 	await tap('Remove');
 	await onServer(id, kinds());
+});
+
+test('a re-claim starts offline unvisited, and a photo that uploads while its removal is asked about goes', async () => {
+	await renderApp({ as: 'demo' });
+	await waitFor(() => expect(queryClient.getQueryData(['claims', 'reclaimOffer'])).toBeDefined());
+	await waitFor(() => expect(queryClient.getQueryData(['bankAccounts'])).toBeDefined());
+	await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+	await setOnline(false);
+	await tap('Claim');
+	await tap(/Same as last paid claim/);
+	await choosePhotos('wrong.jpg');
+	await tap('Remove Receipt 1');
+	await setOnline(true);
+	await waitFor(async () => expect(await drafts()).toMatchObject([kinds('receipt')]));
+	await tap('Remove');
+	await waitFor(async () => expect(await drafts()).toMatchObject([kinds()]));
 });
 
 test('a failed upload is sent again from its row, and a deleted draft leaves nothing', async () => {
@@ -201,6 +220,7 @@ test('field case 11: after Android closes the app behind the camera, the draft r
 	await sees('Step 4 of 5');
 	await sees('Diagnosis 1');
 	await onServer(id, kinds('diagnosis'));
+	expect(camera.cache.size).toBe(0);
 });
 
 test('field case 12: in every EXIF orientation, the uploaded identity card has lost its back digits', async () => {

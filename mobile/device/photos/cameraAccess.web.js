@@ -8,3 +8,6 @@ export async function cameraAccess() {
 		return 'undetermined';
 	}
 }
+
+// A page cannot ask again after a refusal.
+export const allowCamera = null;

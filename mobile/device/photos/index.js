@@ -1,7 +1,9 @@
 import { DOCUMENT_LONG_EDGE, MAX_IMAGE_BYTES, MAX_IMAGE_PIXELS } from '@insurance-claims/domain/media/limits';
 import * as ImagePicker from 'expo-image-picker';
 import { cameraAccess } from './cameraAccess';
-import { burnMask, discardOriginal, encodeUpright, formPart } from './pixels';
+import { burnMask, discardLeftovers, discardOriginal, encodeUpright, formPart } from './pixels';
+
+export { allowCamera } from './cameraAccess';
 
 // A photo is { uri, name, width, height, sizeBytes }. Its uri is a JPEG data URI, which <Image>
 // shows and an upload sends, so no unencrypted file stays on the device.
@@ -33,8 +35,7 @@ async function prepare(asset, longEdge) {
 	}
 }
 
-async function prepareAll(assets, { limit = 1, longEdge = DOCUMENT_LONG_EDGE, onPreparing }) {
-	onPreparing?.();
+async function prepareAll(assets, { limit = 1, longEdge = DOCUMENT_LONG_EDGE }) {
 	// A browser's file dialog cannot be given a limit.
 	const surplus = assets.slice(limit);
 	surplus.forEach(discardOriginal);
@@ -60,7 +61,7 @@ async function launch(source, limit) {
 /**
  * Takes or chooses photos, and returns them upright, compressed and without metadata.
  * @param {'camera' | 'album'} source
- * @param {{ limit?: number, longEdge?: number, onPreparing?: () => void }} [options]
+ * @param {{ limit?: number, longEdge?: number }} [options]
  * @returns {Promise<{ photos: object[], refused: { name: string | null, code: string }[] }>} Both are
  *   empty when the user cancels or refuses the camera.
  */
@@ -78,8 +79,12 @@ export async function pickPhotos(source, options = {}) {
 
 /** What the picker returned while Android had closed the app. Same options and result as pickPhotos. */
 export async function recoverPhotos(options = {}) {
-	const result = await ImagePicker.getPendingResultAsync();
-	return result?.assets ? prepareAll(result.assets, options) : NOTHING;
+	try {
+		const result = await ImagePicker.getPendingResultAsync();
+		return result?.assets ? await prepareAll(result.assets, options) : NOTHING;
+	} finally {
+		discardLeftovers();
+	}
 }
 
 /** A copy whose pixels under the mask are black. */

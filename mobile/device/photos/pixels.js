@@ -1,7 +1,7 @@
 import { maskPixels } from '@insurance-claims/domain/claims/mask';
 import { fitWithin } from '@insurance-claims/domain/media/limits';
 import { Buffer } from 'buffer';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import jpeg from 'jpeg-js';
 
@@ -14,6 +14,12 @@ globalThis.Buffer ??= Buffer;
 export function discardOriginal({ uri }) {
 	const file = new File(uri);
 	if (file.exists) file.delete();
+}
+
+/** A pick that the app did not live to finish leaves the camera's file, under a name that it never learns. */
+export function discardLeftovers() {
+	const folder = new Directory(Paths.cache, 'ImagePicker');
+	if (folder.exists) folder.delete();
 }
 
 /** Loading applies the EXIF orientation, and saving drops the metadata and converts HEIC. */

@@ -129,6 +129,14 @@ export function syncClaim(id) {
 	return running.get(id);
 }
 
+/** Removes a photo here and, through `deleteSaved(photoId)`, on the server if it has got there. */
+export async function discardPhoto(id, photoId, deleteSaved) {
+	await unqueuePhoto(id, photoId);
+	// Its upload may have begun while the customer was being asked.
+	if (uploadProgress.get()[photoId] !== undefined) await running.get(id)?.catch(() => {});
+	if (cachedClaim(id)?.documents.some((document) => document.id === photoId)) await deleteSaved(photoId);
+}
+
 /** Deletes a draft here and, through `deleteSaved(id)`, on the server if it has got there. */
 export async function discardDraft(id, deleteSaved) {
 	// A save that is on its way could otherwise create the draft after its deletion.

@@ -108,6 +108,7 @@ export default {
 		camera: 'Take a photo',
 		album: 'Choose from album',
 		cameraOff: 'The camera is off for this app. You can still choose from your album.',
+		allowCamera: 'Allow the camera',
 		bothOff: 'To add a photo, allow the camera or photos for this app in your device’s settings.',
 		openSettings: 'Open device settings',
 		unnamed: 'This file',

@@ -11,8 +11,7 @@ import { confirm, Icon, IconButton, ProgressBar, Text, toast, Touchable } from '
 import { useErrorText } from '@/hooks/useErrorText';
 import { useFormat } from '@/hooks/useFormat';
 import { useOnline } from '@/hooks/useOnline';
-import { unqueuePhoto } from '@/lib/claims/photos';
-import { syncClaim, uploadProgress } from '@/lib/claims/sync';
+import { discardPhoto, syncClaim, uploadProgress } from '@/lib/claims/sync';
 import { useObservable } from '@/lib/observable';
 import { photoFailureChanged } from '@/store/claimDraftsSlice';
 import { DocumentImage } from './DocumentImage';
@@ -55,8 +54,7 @@ export function DocumentRow({ claim, document, onView }) {
 	async function remove() {
 		if (!(await confirm({ title: t('documents.removeTitle'), confirmLabel: t('documents.removeConfirm') })))
 			return;
-		await unqueuePhoto(claim.id, document.id);
-		if (isUploaded) removeUploaded.mutate(document.id, { onError: (error) => toast.error(error) });
+		await discardPhoto(claim.id, document.id, removeUploaded.mutateAsync).catch(toast.error);
 	}
 
 	return (

@@ -1,3 +1,4 @@
+import { STEP } from '@insurance-claims/domain/claims/draft';
 import { withEdits } from '@insurance-claims/domain/claims/sync';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
@@ -9,6 +10,18 @@ import { NoData } from '@/components/ui/States';
 import { useClaimDrafts } from '@/hooks/useClaimDrafts';
 import { insuredUnder } from './steps';
 import { Wizard } from './Wizard';
+
+const DOUBLE_TAP_MS = 500;
+
+/** True for a moment after the step changes. */
+function useJustTurned(step) {
+	const [settled, setSettled] = useState(step);
+	useEffect(() => {
+		const timer = setTimeout(() => setSettled(step), DOUBLE_TAP_MS);
+		return () => clearTimeout(timer);
+	}, [step]);
+	return step !== settled;
+}
 
 /** An id that is not among the drafts: it was submitted or deleted, or the list has not arrived. */
 function NoDraft({ id, drafts }) {
@@ -38,6 +51,7 @@ export function DraftScreen() {
 	// The form holds what was typed, so it starts again when another device's version is chosen.
 	const [restarts, setRestarts] = useState(0);
 	const hasBegun = Boolean(draft);
+	const justTurned = useJustTurned(draft?.step ?? STEP.insured);
 
 	useEffect(() => {
 		if (fresh && hasBegun) router.setParams({ fresh: undefined, contractId: undefined });
@@ -63,6 +77,7 @@ export function DraftScreen() {
 			draft={shown}
 			preset={draft ? null : preset}
 			contracts={contracts.items}
+			justTurned={justTurned}
 			onRestart={() => setRestarts(restarts + 1)}
 		/>
 	);

@@ -36,7 +36,7 @@ function SaveStatus({ work }) {
 }
 
 /** One step. `preset` is set until the draft has begun, and holds the answers that were filled in for it. */
-export function Wizard({ draft, preset, contracts, onRestart }) {
+export function Wizard({ draft, preset, contracts, justTurned, onRestart }) {
 	const { t } = useTranslation('claims');
 	const { id, step } = draft;
 	const work = useUnsentWork(id);
@@ -79,6 +79,8 @@ export function Wizard({ draft, preset, contracts, onRestart }) {
 				<SubmitButton
 					submission={isSettled ? { ...submission, error: null } : submission}
 					needsServer={isLast}
+					// Each step's button takes the last one's place, so a double tap would file the claim unread.
+					loading={justTurned || submission.pending}
 					label={t(isLast ? 'wizard.submit' : 'wizard.next')}
 				/>
 			}
