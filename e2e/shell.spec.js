@@ -17,7 +17,9 @@ test('a link survives the sign-in, and the tabs keep their names, place and hist
 	await page.goBack();
 	await expect(page.getByRole('tab', { name: 'Home' })).toHaveAttribute('aria-selected', 'true');
 
-	await app.open('/coverage');
+	await app.open('/coverage/death');
+	await app.tab('Coverage');
+	await expect(page.getByRole('heading', { level: 1 })).toHaveText('Coverage');
 	await expect(page.getByRole('tab')).toHaveText(['Home', 'Coverage', 'Claims', 'Health', 'More']);
 
 	await page.setViewportSize({ width: 1400, height: 900 });

@@ -29,7 +29,7 @@ describe('navigation', () => {
 		await openWith(Trial, { as: null });
 		await fill('Login ID', 'demo');
 		await fill('Password', 'demo-password');
-		expect(screen.queryByText('Trial')).toBeNull();
+		expect(screen.queryByText('Trial')).not.toBeOnTheScreen();
 		await tap('Sign in');
 		await screen.findByText('Trial');
 		await tap('Back');
@@ -39,8 +39,8 @@ describe('navigation', () => {
 	test('an unverified customer reaches neither the tabs nor a service', async () => {
 		await openWith(Trial, { as: 'new' });
 		await screen.findByLabelText('Mobile number');
-		expect(screen.queryByText('Trial')).toBeNull();
-		expect(screen.queryByRole('tab')).toBeNull();
+		expect(screen.queryByText('Trial')).not.toBeOnTheScreen();
+		expect(screen.queryByRole('tab')).not.toBeOnTheScreen();
 	});
 
 	test('a service opens a tab without stacking a second tab bar, and a tab press buzzes', async () => {
@@ -87,7 +87,7 @@ describe('navigation', () => {
 		expect(screen.getByText('Typing')).toBeOnTheScreen();
 		await tap('Back');
 		await tap('Discard');
-		await waitFor(() => expect(screen.queryByText('Typing')).toBeNull());
+		await waitFor(() => expect(screen.queryByText('Typing')).not.toBeOnTheScreen());
 	});
 });
 
@@ -143,7 +143,7 @@ describe('a form sheet', () => {
 		const save = screen.getByRole('button', { name: 'Save' });
 		act(() => [1, 2].forEach(() => fireEvent.press(save)));
 		await screen.findByText('Sent');
-		await waitFor(() => expect(screen.queryByText('Loan')).toBeNull());
+		await waitFor(() => expect(screen.queryByText('Loan')).not.toBeOnTheScreen());
 		expect(onSubmit.mock.calls).toEqual([[{ amount: 500_000, date: '2020-01-10', kind: 'draw' }]]);
 	});
 
@@ -158,7 +158,7 @@ describe('a form sheet', () => {
 		expect(screen.getByLabelText('Amount')).toHaveDisplayValue('50만');
 		server.goOnline();
 		await tap('Save');
-		await waitFor(() => expect(screen.queryByText('Loan')).toBeNull());
+		await waitFor(() => expect(screen.queryByText('Loan')).not.toBeOnTheScreen());
 	});
 
 	test('asks before closing drops typed text', async () => {
@@ -168,7 +168,7 @@ describe('a form sheet', () => {
 		expect(screen.getByLabelText('Amount')).toHaveDisplayValue('50만');
 		await tap('Close');
 		await tap('Discard');
-		await waitFor(() => expect(screen.queryByText('Loan')).toBeNull());
+		await waitFor(() => expect(screen.queryByText('Loan')).not.toBeOnTheScreen());
 	});
 });
 
@@ -191,7 +191,7 @@ test('a call that hangs shows a spinner, and after 15 seconds a retry that works
 	fireEvent.press(start);
 	act(() => jest.advanceTimersByTime(14_999));
 	expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
-	expect(screen.queryByText('Try again')).toBeNull();
+	expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
 	act(() => jest.advanceTimersByTime(1));
 	jest.useRealTimers();
 
