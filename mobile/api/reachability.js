@@ -20,21 +20,14 @@ let watching = false;
 let probe = null;
 let retry = { timer: null, delay: FIRST_RETRY_MS };
 
-function stopChecking() {
-	probe?.abort();
-	probe = null;
-	clearTimeout(retry.timer);
-	retry = { timer: null, delay: FIRST_RETRY_MS };
-}
-
+/** A reply may have left the server before the connection went, so any check under way still goes on. */
 export function markReachable() {
-	stopChecking();
+	if (probe) probe.heardReply = true;
+	retry.delay = FIRST_RETRY_MS;
 	reachability.update({ online: true });
 }
 
 function markUnreachable() {
-	probe = null;
-	clearTimeout(retry.timer);
 	retry = {
 		timer: setTimeout(checkReachability, retry.delay),
 		delay: Math.min(retry.delay * 2, LONGEST_RETRY_MS),
@@ -42,17 +35,27 @@ function markUnreachable() {
 	reachability.update({ online: false });
 }
 
-/** One failed call proves little, so the health check has the last word. It repeats until it is answered. */
-export function checkReachability() {
-	if (!watching || probe) return;
-	probe = new AbortController();
-	const { signal } = probe;
+const askServer = () =>
 	axios
-		.get(`${apiUrl()}/healthz`, { signal, timeout: PROBE_TIMEOUT_MS })
+		.get(`${apiUrl()}/healthz`, { timeout: PROBE_TIMEOUT_MS })
 		// A captive Wi-Fi portal answers 200 too, but with a page.
 		.then(({ data }) => typeof data === 'object')
-		.catch(() => false)
-		.then((answered) => signal.aborted || (answered ? markReachable() : markUnreachable()));
+		.catch(() => false);
+
+/** One failed call proves little, so the health check has the last word. It repeats until it is answered. */
+export async function checkReachability() {
+	if (!watching) return;
+	if (probe) return void (probe.heardDoubt = true);
+	clearTimeout(retry.timer);
+	const ours = (probe = { heardReply: false, heardDoubt: false });
+	const answered = await askServer();
+	if (probe !== ours) return;
+	probe = null;
+
+	if (answered) markReachable();
+	else if (!ours.heardReply) markUnreachable();
+	// What was heard meanwhile disagrees with the result, and may be the newer of the two.
+	if (answered ? ours.heardDoubt : ours.heardReply) checkReachability();
 }
 
 export function watchReachability() {
@@ -60,6 +63,8 @@ export function watchReachability() {
 	const stopHints = watchNetwork(checkReachability);
 	return () => {
 		watching = false;
+		probe = null;
+		clearTimeout(retry.timer);
 		stopHints();
 		markReachable();
 	};

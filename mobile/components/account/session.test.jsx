@@ -1,7 +1,7 @@
 import Bugsnag from '@bugsnag/expo';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { AxiosError, getAdapter } from 'axios';
+import axios, { AxiosError, getAdapter } from 'axios';
 import { Buffer } from 'node:buffer';
 import { AppState } from 'react-native';
 import { api, getJson } from '@/api/client';
@@ -227,6 +227,21 @@ test('field case 9: the banner follows our server, whatever NetInfo says', async
 
 	server.goOnline();
 	await waitFor(() => expect(screen.queryByText(OFFLINE)).toBeNull());
+});
+
+test('a reply that left the server before the connection went does not hide the banner', async () => {
+	await openProfile();
+	const check = jest.spyOn(axios, 'get').mockRejectedValue(new AxiosError('lost', 'ERR_NETWORK'));
+	watchCalls(async (config, send) => {
+		// Only this one reply gets through, so no other failure can raise the banner.
+		if (config.url !== '/me?last') return new Promise(() => {});
+		const reply = await send();
+		check.mockImplementationOnce(() => arrived.then(() => lostReply(config)));
+		announceNetwork(false);
+		return reply;
+	});
+	const arrived = getJson('/me?last');
+	await screen.findByText(OFFLINE).finally(() => check.mockRestore());
 });
 
 test('a call keeps its key through the password prompt, a lost reply and a restart, and is done once', async () => {
