@@ -9,7 +9,10 @@ const nothingFades = () =>
 /** One line for each element that breaks one of axe's rules. */
 export async function findViolations(page) {
 	await page.waitForFunction(nothingFades);
-	const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+	const { violations } = await new AxeBuilder({ page })
+		.setLegacyMode()
+		.options({ resultTypes: ['violations'] })
+		.analyze();
 	return violations.flatMap(({ id, nodes }) =>
 		nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 160)} ${failureSummary}`),
 	);

@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { Button, Icon, Text, Touchable } from '@/components/ui';
+import { Button, Text, Touchable } from '@/components/ui';
 import { TONE_ICONS } from '@/components/ui/Banner';
 import { answer, question } from '@/components/ui/confirm';
+import { LeadingIcon } from '@/components/ui/Icon';
 import { Layer, OnTop } from '@/components/ui/Layer';
 import { currentToast, hideToast } from '@/components/ui/toast';
 import { clearDownloads } from '@/device/files';
 import { useSession } from '@/hooks/useSession';
+import { useTheme } from '@/hooks/useTheme';
 import { cn } from '@/lib/cn';
 import { useObservable } from '@/lib/observable';
 
@@ -54,6 +56,7 @@ function Alert({ title, message, confirmLabel, cancelLabel }) {
 
 function ToastBody({ tone, message, action }) {
 	const { label, ...onAction } = action ?? {};
+	const { isLarge } = useTheme();
 
 	function act() {
 		hideToast();
@@ -66,15 +69,21 @@ function ToastBody({ tone, message, action }) {
 				role="status"
 				className="min-h-12 flex-row items-center gap-3 rounded-lg border border-outline bg-card px-4 py-1"
 			>
-				<Icon as={TONE_ICONS[tone]} tone={tone} />
-				<Text className="flex-1 py-2">{message}</Text>
-				{label ? (
-					<Touchable className="min-w-11 max-w-[40%] items-center" href={onAction.href} onPress={act}>
-						<Text variant="heading" tone="link">
-							{label}
-						</Text>
-					</Touchable>
-				) : null}
+				<LeadingIcon as={TONE_ICONS[tone]} tone={tone} />
+				<View className={cn('flex-1', !isLarge && 'flex-row items-center gap-3')}>
+					<Text className={cn('py-2', !isLarge && 'flex-1')}>{message}</Text>
+					{label ? (
+						<Touchable
+							className={cn('min-w-11', isLarge ? 'self-end' : 'max-w-[40%] items-center')}
+							href={onAction.href}
+							onPress={act}
+						>
+							<Text variant="heading" tone="link">
+								{label}
+							</Text>
+						</Touchable>
+					) : null}
+				</View>
 			</View>
 		</View>
 	);
