@@ -8,7 +8,7 @@ import { WORDING } from './wording.js';
 // The job's own retries last longer than this, so the customer always hears how it ended.
 const GIVE_UP_MS = 30 * MINUTE_MS;
 
-const contentOf = (ctx, { contentEncrypted }) => JSON.parse(ctx.vault.decrypt(contentEncrypted));
+const contentOf = (ctx, { contentEncrypted }) => ctx.vault.openJson(contentEncrypted);
 
 const fileOf = async (certificate, content) => ({
 	filename: `${certificate.type}-${certificate.id.slice(0, 8)}.pdf`,

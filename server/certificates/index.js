@@ -47,7 +47,7 @@ async function issue(ctx, tx, { userId, body }) {
 		delivery,
 		destination: { email: holder.email, post: holder.address }[delivery] ?? null,
 		state: delivery === 'view' ? 'ready' : 'requested',
-		contentEncrypted: ctx.vault.encrypt(JSON.stringify(content)),
+		contentEncrypted: ctx.vault.sealJson(content),
 		createdAt: ctx.now(),
 	};
 	await tx.insertInto('certificateRequests').values(certificate).execute();

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { MAX_MESSAGE_LENGTH, MESSAGES_PER_PAGE } from '../../domain/chat/messages.js';
 import { nameForCustomers } from '../consultation/experts.js';
-import { seal, unseal } from '../consultation/records.js';
 import { shareReport } from '../consultation/report-shares.js';
 import { Refusal, invalidInput } from '../core/errors.js';
 import { lockCustomer } from '../core/ownership.js';
@@ -13,7 +12,10 @@ import { DESK_ROOM, currentHours, emitToThread, findThread, updateThread } from 
 
 const NOTIFY_AFTER_MS = 15_000;
 
-const presentMessage = (ctx, { senderId, text, ...message }) => ({ ...message, text: unseal(ctx, text) });
+const presentMessage = (ctx, { senderId, text, ...message }) => ({
+	...message,
+	text: ctx.vault.openText(text),
+});
 
 export function parseMessage(schema, input) {
 	const { data, error } = schema.safeParse(input);
@@ -118,7 +120,7 @@ export function postMessage(ctx, threadId, { userId, staff }, content) {
 				...key,
 				...columns,
 				seq,
-				text: seal(ctx, content.text),
+				text: ctx.vault.sealText(content.text),
 				afterHours: !currentHours(ctx).open,
 				createdAt,
 			})

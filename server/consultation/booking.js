@@ -6,7 +6,7 @@ import { lockCustomer } from '../core/ownership.js';
 import { readReport } from '../coverage/reports.js';
 import { toJson } from '../db/json.js';
 import { announceChange } from '../notifications/notify.js';
-import { isOpen, isShared, lockRequest, seal } from './records.js';
+import { isOpen, isShared, lockRequest } from './records.js';
 import { endShare, shareReport } from './report-shares.js';
 import { holdSeat } from './slots.js';
 
@@ -85,7 +85,7 @@ export async function book(
 			preferredAt: new Date(preferredAt),
 			status: 'requested',
 			generalTopics: toJson(topics.filter(isGeneralTopic)),
-			question: seal(ctx, question),
+			question: ctx.vault.sealText(question),
 			createdAt: ctx.now(),
 		})
 		.returning(['id', 'preferredAt'])
@@ -140,5 +140,5 @@ export async function attach(ctx, tx, userId, id) {
 export async function rate(ctx, tx, userId, id, { score, comment }) {
 	const request = await lockRequest(tx, id, userId);
 	requireStatus(request, request.status === 'done', 'done');
-	await updateRequest(ctx, tx, request, { ratingScore: score, ratingComment: seal(ctx, comment) });
+	await updateRequest(ctx, tx, request, { ratingScore: score, ratingComment: ctx.vault.sealText(comment) });
 }

@@ -4,7 +4,7 @@ import { recordState } from '../core/history.js';
 import { readReport } from '../coverage/reports.js';
 import { notify } from '../notifications/notify.js';
 import { closeRequest, moveRequest, requireKnownTopics, requireStatus, updateRequest } from './booking.js';
-import { isShared, lockRequest, notificationOf, seal, topicsOf } from './records.js';
+import { isShared, lockRequest, notificationOf, topicsOf } from './records.js';
 import { holdFreeExperts } from './slots.js';
 
 // What staff do to a request.
@@ -61,7 +61,7 @@ export async function complete(ctx, tx, staff, id, advice) {
 		staffId: staff.id,
 		notification: notificationOf('done'),
 	});
-	const content = seal(ctx, JSON.stringify({ summary: advice.summary, nextSteps }));
+	const content = ctx.vault.sealJson({ summary: advice.summary, nextSteps });
 	await tx.insertInto('consultSummaries').values({ requestId: id, diagnosisId, content }).execute();
 }
 

@@ -7,10 +7,6 @@ import { lockCustomer } from '../core/ownership.js';
 // Spelled out rather than bound, so that PostgreSQL can match the partial indexes.
 export const isOpen = sql`status in (${sql.join(consultationStates.openStates.map((state) => sql.lit(state)))})`;
 
-/** Customers write about their health and money here, so their words and the expert's are encrypted. */
-export const seal = (ctx, text) => (text ? ctx.vault.encrypt(text) : null);
-export const unseal = (ctx, bytes) => (bytes ? ctx.vault.decrypt(bytes).toString() : null);
-
 export const selectRequests = (db) =>
 	db
 		.selectFrom('consultRequests')
@@ -51,7 +47,7 @@ export const isShared = (row) => Boolean(row.shareId) && !row.shareEndedAt;
 
 function presentRequest(ctx, row) {
 	const { id, channel, preferredAt, status, createdAt } = row;
-	const { summary = null, nextSteps = [] } = JSON.parse(unseal(ctx, row.content)) ?? {};
+	const { summary = null, nextSteps = [] } = ctx.vault.openJson(row.content) ?? {};
 	return {
 		id,
 		channel,
@@ -59,11 +55,11 @@ function presentRequest(ctx, row) {
 		status,
 		createdAt,
 		topics: topicsOf(row),
-		question: unseal(ctx, row.question),
+		question: ctx.vault.openText(row.question),
 		expert: row.expertId && { id: row.expertId, name: row.expertName, field: row.expertField },
 		summary,
 		nextSteps,
-		rating: row.ratingScore && { score: row.ratingScore, comment: unseal(ctx, row.ratingComment) },
+		rating: row.ratingScore && { score: row.ratingScore, comment: ctx.vault.openText(row.ratingComment) },
 	};
 }
 

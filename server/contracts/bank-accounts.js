@@ -25,12 +25,12 @@ export async function requireVerifiedAccount(db, id, userId) {
 /** An account as the bank gateway takes it. This is the only way to a full number. */
 export const openAccount = (ctx, { bank, numberEncrypted }) => ({
 	bank: findBank(bank).code,
-	number: ctx.vault.decrypt(numberEncrypted).toString(),
+	number: ctx.vault.openText(numberEncrypted),
 });
 
 export const sealAccount = (ctx, { bank, number }) => ({
 	bank,
-	numberEncrypted: ctx.vault.encrypt(number),
+	numberEncrypted: ctx.vault.sealText(number),
 	numberDigest: ctx.vault.digest(`${bank} ${number}`),
 	numberMasked: maskAccountNumber(number),
 });

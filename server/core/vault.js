@@ -10,21 +10,30 @@ export function createVault(secretKey) {
 	const encryptionKey = keyFor('encryption');
 	const digestKey = keyFor('digest');
 
+	/** Text or bytes to bytes: format, IV, tag, then the AES-256-GCM ciphertext. */
+	function encrypt(plain) {
+		const iv = randomBytes(IV_END - 1);
+		const cipher = createCipheriv('aes-256-gcm', encryptionKey, iv);
+		const body = [cipher.update(plain), cipher.final()];
+		return Buffer.concat([FORMAT, iv, cipher.getAuthTag(), ...body]);
+	}
+
+	/** Returns a Buffer. */
+	function decrypt(sealed) {
+		const decipher = createDecipheriv('aes-256-gcm', encryptionKey, sealed.subarray(1, IV_END));
+		decipher.setAuthTag(sealed.subarray(IV_END, TAG_END));
+		return Buffer.concat([decipher.update(sealed.subarray(TAG_END)), decipher.final()]);
+	}
+
 	return {
 		keyFor,
-		/** Text or bytes to bytes: format, IV, tag, then the AES-256-GCM ciphertext. */
-		encrypt(plain) {
-			const iv = randomBytes(IV_END - 1);
-			const cipher = createCipheriv('aes-256-gcm', encryptionKey, iv);
-			const body = [cipher.update(plain), cipher.final()];
-			return Buffer.concat([FORMAT, iv, cipher.getAuthTag(), ...body]);
-		},
-		/** Returns a Buffer. */
-		decrypt(sealed) {
-			const decipher = createDecipheriv('aes-256-gcm', encryptionKey, sealed.subarray(1, IV_END));
-			decipher.setAuthTag(sealed.subarray(IV_END, TAG_END));
-			return Buffer.concat([decipher.update(sealed.subarray(TAG_END)), decipher.final()]);
-		},
+		encrypt,
+		decrypt,
+		// For a column that holds text or an object. An empty one is stored, and read back, as null.
+		sealText: (text) => (text ? encrypt(text) : null),
+		openText: (sealed) => (sealed ? decrypt(sealed).toString() : null),
+		sealJson: (object) => (object ? encrypt(JSON.stringify(object)) : null),
+		openJson: (sealed) => (sealed ? JSON.parse(decrypt(sealed)) : null),
 		/** A keyed hash, for finding a token or a number again without storing it. */
 		digest: (value) => createHmac('sha256', digestKey).update(value).digest('base64url'),
 	};

@@ -4,7 +4,7 @@ import { lockCustomer } from '../core/ownership.js';
 import { toJson } from '../db/json.js';
 import { announceChange } from '../notifications/notify.js';
 import { isDue } from './insurers.js';
-import { openTokens, revokeLater, sealTokens } from './tokens.js';
+import { revokeLater } from './tokens.js';
 
 /** Marks the insurers that are due as being fetched, so that a simultaneous refresh leaves them alone. */
 async function claimInsurers(ctx, tx, userId, renew) {
@@ -36,7 +36,7 @@ async function claimInsurers(ctx, tx, userId, renew) {
 			link: {
 				customerId: identityId,
 				consent: { id, version, given_at: claim.consentRenewedAt ?? givenAt },
-				tokens: openTokens(ctx, link?.tokens),
+				tokens: ctx.vault.openJson(link?.tokens),
 				replies: link?.replies,
 			},
 		});
@@ -64,7 +64,7 @@ async function replacePolicies(tx, { owner, insurer }, policies, fetchedAt) {
 
 function linkAfter(ctx, { failure, tokens, replies, skipped }) {
 	if (failure === 'consentEnded') return { state: 'consentEnded', tokens: null };
-	const kept = { tokens: sealTokens(ctx, tokens) };
+	const kept = { tokens: ctx.vault.sealJson(tokens) };
 	if (failure) return { ...kept, state: 'failed', failure };
 	return {
 		...kept,
@@ -88,7 +88,7 @@ async function storeOutcome(ctx, tx, attempt, outcome) {
 	if (!link) {
 		// The consent was withdrawn meanwhile: keep nothing, and end any token that this attempt took.
 		const isNew = outcome.tokens !== attempt.link.tokens;
-		if (isNew) await revokeLater(ctx, tx, owner.orgCode, sealTokens(ctx, outcome.tokens));
+		if (isNew) await revokeLater(ctx, tx, owner.orgCode, ctx.vault.sealJson(outcome.tokens));
 		return;
 	}
 	if (!outcome.failure) await replacePolicies(tx, attempt, outcome.policies, link.fetchedAt);

@@ -1,8 +1,3 @@
-export const sealTokens = (ctx, tokens) => (tokens ? ctx.vault.encrypt(JSON.stringify(tokens)) : null);
-
-export const openTokens = (ctx, sealed) =>
-	sealed ? JSON.parse(ctx.vault.decrypt(Buffer.from(sealed))) : null;
-
 /** A job, so that a withdrawal never waits for an insurer and is still delivered to one that is down. */
 export const revokeLater = (ctx, tx, orgCode, sealed) =>
 	ctx.enqueue(tx, 'revoke-insurer-tokens', { orgCode, sealed: Buffer.from(sealed).toString('base64') });
@@ -13,7 +8,7 @@ export const jobs = {
 		async run(ctx, { orgCode, sealed }) {
 			const { insurers, revoke } = ctx.gateways.aggregator;
 			const insurer = insurers.find((each) => each.orgCode === orgCode);
-			if (insurer) await revoke(insurer, openTokens(ctx, Buffer.from(sealed, 'base64')));
+			if (insurer) await revoke(insurer, ctx.vault.openJson(Buffer.from(sealed, 'base64')));
 		},
 	},
 };
