@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { choiceField, idField, optional } from '../fields.js';
+import { LANGUAGES } from '../languages.js';
 import { CERTIFICATE_NEEDS, CERTIFICATE_TYPES, DELIVERIES } from './rules.js';
 
 const yearField = z
@@ -13,7 +14,7 @@ export const certificateSchema = z
 		contractId: optional(idField),
 		year: optional(yearField),
 		delivery: choiceField(DELIVERIES),
-		language: choiceField(['ko', 'en']).default('ko'),
+		language: choiceField(LANGUAGES).default('ko'),
 	})
 	.superRefine(({ type, contractId, year }, context) => {
 		const needs = CERTIFICATE_NEEDS[type];

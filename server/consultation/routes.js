@@ -1,13 +1,12 @@
-import { z } from 'zod';
 import { isOpenRequest } from '../../domain/consultation/requests.js';
 import { consultRequestSchema, ratingSchema, rescheduleSchema } from '../../domain/consultation/schemas.js';
 import { SLOT_MINUTES } from '../../domain/consultation/slots.js';
-import { choiceField, idField } from '../../domain/fields.js';
+import { idField } from '../../domain/fields.js';
 import { sendCalendarFile } from '../core/downloads.js';
 import { once } from '../core/idempotency.js';
 import { pageQuery, readPage, wholeList } from '../core/paging.js';
 import { takeRate } from '../core/rates.js';
-import { idParams } from '../core/validation.js';
+import { idParams, languageQuery } from '../core/validation.js';
 import { attach, book, cancel, rate, requireStatus, reschedule } from './booking.js';
 import { presentToCustomer, readRequest, selectRequests } from './records.js';
 import { readShare, withdrawShare } from './report-shares.js';
@@ -92,7 +91,7 @@ export function routes(app, ctx) {
 			schema: {
 				summary: 'Download a consultation as a calendar entry',
 				params: idParams,
-				querystring: z.object({ language: choiceField(['ko', 'en']).default('ko') }),
+				querystring: languageQuery,
 			},
 		},
 		async ({ params, query, userId }, reply) => {

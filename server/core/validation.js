@@ -1,10 +1,14 @@
 import { z } from 'zod';
-import { idField } from '../../domain/fields.js';
+import { choiceField, idField } from '../../domain/fields.js';
+import { LANGUAGES } from '../../domain/languages.js';
 import { Refusal, invalidInput, notFound } from './errors.js';
 
 const MAX_DEPTH = 16;
 
 export const idParams = z.object({ id: idField });
+
+/** For a file that the server writes, such as a PDF or a calendar entry. */
+export const languageQuery = z.object({ language: choiceField(LANGUAGES).default('ko') });
 
 /** Parses with a zod schema, or refuses with each field's cause. */
 export function parseInput(schema, value) {

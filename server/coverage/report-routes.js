@@ -1,11 +1,11 @@
 import { z } from 'zod';
-import { choiceField, idField, optional } from '../../domain/fields.js';
+import { idField, optional } from '../../domain/fields.js';
 import { sendDownload } from '../core/downloads.js';
 import { once } from '../core/idempotency.js';
 import { findOwned } from '../core/ownership.js';
 import { pageQuery, readPage } from '../core/paging.js';
 import { takeRate } from '../core/rates.js';
-import { idParams } from '../core/validation.js';
+import { idParams, languageQuery } from '../core/validation.js';
 import { reportPdf } from './report-pdf.js';
 import { createReport, readReport } from './reports.js';
 
@@ -65,7 +65,7 @@ export function reportRoutes(app, ctx) {
 			schema: {
 				summary: 'A report as a PDF',
 				params: idParams,
-				querystring: z.object({ language: choiceField(['ko', 'en']).default('ko') }),
+				querystring: languageQuery,
 			},
 		},
 		async ({ userId, params, query }, reply) => {

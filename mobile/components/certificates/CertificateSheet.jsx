@@ -6,6 +6,7 @@ import {
 	likelyYear,
 } from '@insurance-claims/domain/certificates/rules';
 import { certificateSchema } from '@insurance-claims/domain/certificates/schemas';
+import { LANGUAGE_OPTIONS } from '@insurance-claims/domain/languages';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '@/api/account';
@@ -16,11 +17,6 @@ import { ChoiceField, FormSheet, useZodForm } from '@/components/ui/forms';
 import { viewPdf } from '@/device/files';
 import { useFormat } from '@/hooks/useFormat';
 import { openCertificate } from './certificateFile';
-
-const LANGUAGES = [
-	{ value: 'ko', label: '한국어' },
-	{ value: 'en', label: 'English' },
-];
 
 export function CertificateSheet({ type, contracts, contractId, onClose }) {
 	const { t } = useTranslation('certificates');
@@ -93,7 +89,7 @@ export function CertificateSheet({ type, contracts, contractId, onClose }) {
 				label={t('deliveryLabel')}
 				options={deliveries}
 			/>
-			<ChoiceField form={form} name="language" label={t('writtenIn')} options={LANGUAGES} />
+			<ChoiceField form={form} name="language" label={t('writtenIn')} options={LANGUAGE_OPTIONS} />
 		</FormSheet>
 	);
 }

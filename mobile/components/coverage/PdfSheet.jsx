@@ -1,3 +1,4 @@
+import { LANGUAGE_OPTIONS } from '@insurance-claims/domain/languages';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import { useMutation } from '@tanstack/react-query';
@@ -7,11 +8,6 @@ import { Button, ChipGroup, Text } from '@/components/ui';
 import { Field, FormError, Sheet } from '@/components/ui/forms';
 import { shareFile, viewPdf } from '@/device/files';
 import { useWords } from './useWords';
-
-const LANGUAGES = [
-	{ value: 'ko', label: '한국어' },
-	{ value: 'en', label: 'English' },
-];
 
 export function PdfSheet({ report, onClose }) {
 	const { t, language: current } = useWords();
@@ -25,7 +21,12 @@ export function PdfSheet({ report, onClose }) {
 	return (
 		<Sheet title={t('pdf.title')} onClose={onClose}>
 			<Field label={t('pdf.language')}>
-				<ChipGroup label={t('pdf.language')} options={LANGUAGES} value={language} onChange={setLanguage} />
+				<ChipGroup
+					label={t('pdf.language')}
+					options={LANGUAGE_OPTIONS}
+					value={language}
+					onChange={setLanguage}
+				/>
 			</Field>
 			<Text variant="label" tone="muted">
 				{t('pdf.private')}
