@@ -1,4 +1,5 @@
 import { Option } from 'commander';
+import { languageOption } from './options.js';
 
 export function addDiagnose(program) {
 	program
@@ -6,7 +7,7 @@ export function addDiagnose(program) {
 		.description('diagnose a portfolio file; needs no server')
 		.option('--json', 'print the whole report as JSON')
 		.addOption(new Option('--guideline <file>', 'take the targets from this file').env('COVERAGE_GUIDELINE'))
-		.addOption(new Option('--language <language>', 'of the table').choices(['en', 'ko']).default('en'))
+		.addOption(languageOption())
 		.option('--encoding <name>', 'of the portfolio file, such as euc-kr or utf-16le', 'utf-8')
 		.action(async (file, options) =>
 			(await import('../coverage/diagnose-file.js')).diagnoseFile(file, options),

@@ -1,4 +1,5 @@
 import Table from 'cli-table3';
+import { seoulDate, seoulTime } from '../../domain/dates.js';
 
 /** Customers' text must not steer a terminal, so control characters other than line breaks are shown as �. */
 export const printable = (value) =>
@@ -31,5 +32,7 @@ export function formatTable(rows, { head, colAligns } = {}) {
 	for (const row of rows) table.push(row.map(cell));
 	return table.toString().replace(/ +$/gm, '');
 }
+
+export const koreanTime = (instant) => (instant ? `${seoulDate(instant)} ${seoulTime(instant)}` : '');
 
 export const printJson = (value) => console.log(JSON.stringify(value, null, 2));

@@ -5,8 +5,7 @@ import { MAX_MESSAGE_LENGTH } from '../../../domain/chat/messages.js';
 import { ask, followThread, sendInOrder } from '../../../domain/chat/protocol.js';
 import { messageTextField } from '../../../domain/chat/schemas.js';
 import { UsageError } from '../../core/errors.js';
-import { printable } from '../output.js';
-import { koreanTime } from './consultation.js';
+import { koreanTime, printable } from '../output.js';
 
 const TYPING_NOTICE_GAP_MS = 10_000;
 

@@ -1,8 +1,9 @@
 import { writeFile } from 'node:fs/promises';
 import { UsageError } from '../../core/errors.js';
-import { printJson } from '../output.js';
+import { languageOption } from '../options.js';
+import { koreanTime, printJson } from '../output.js';
 import { chatLive, describeMessage } from './chat-live.js';
-import { koreanTime, languageOption, printSharedReport } from './consultation.js';
+import { printSharedReport } from './consultation.js';
 
 const threadPath = (id) => `/chat/threads/${encodeURIComponent(id)}`;
 

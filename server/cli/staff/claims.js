@@ -1,13 +1,11 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { seoulDate, seoulTime } from '../../../domain/dates.js';
 import { exactWon } from '../../../domain/money.js';
 import { UsageError } from '../../core/errors.js';
-import { formatTable } from '../output.js';
+import { formatTable, koreanTime } from '../output.js';
 
 const pathOf = (claim) => `/claims/${encodeURIComponent(claim)}`;
 const won = (amount) => amount && exactWon(amount, 'en');
-const when = (instant) => `${seoulDate(instant)} ${seoulTime(instant)}`;
 
 function describe(claim) {
 	const { bank, numberMasked, holder } = claim.bankAccount;
@@ -28,7 +26,7 @@ function describe(claim) {
 		['Documents', claim.documents.map(({ kind, round }) => `${kind} (round ${round})`).join(', ')],
 	];
 	const history = claim.history.map(({ at, state, detail }) => [
-		when(at),
+		koreanTime(at),
 		state,
 		detail.message ?? detail.reason ?? won(detail.amount),
 	]);
@@ -71,7 +69,7 @@ export function addCommands(staff, api) {
 				{
 					Claim: 'claimNumber',
 					State: 'state',
-					Submitted: ({ submittedAt }) => when(submittedAt),
+					Submitted: ({ submittedAt }) => koreanTime(submittedAt),
 					Insured: 'insuredName',
 					Incident: ({ incidentType, incidentDate }) => `${incidentType} ${incidentDate}`,
 					Requested: ({ requestedAmount }) => won(requestedAmount),

@@ -1,15 +1,13 @@
 import { InvalidArgumentError, Option } from 'commander';
 import { EXPERT_FIELDS, consultationStates } from '../../../domain/consultation/requests.js';
 import { readShifts } from '../../../domain/consultation/weekly-hours.js';
-import { seoulDate, seoulTime } from '../../../domain/dates.js';
 import { dateField } from '../../../domain/fields.js';
 import { UsageError } from '../../core/errors.js';
+import { languageOption } from '../options.js';
 import { formatReport } from '../report-text.js';
-import { formatTable } from '../output.js';
+import { formatTable, koreanTime } from '../output.js';
 
 const DAY_NAMES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
-
-export const koreanTime = (instant) => (instant ? `${seoulDate(instant)} ${seoulTime(instant)}` : '');
 
 const requestPath = (id) => `/consult-requests/${encodeURIComponent(id)}`;
 const expertPath = (id) => `/experts/${encodeURIComponent(id)}`;
@@ -60,9 +58,6 @@ function describeRequest(request) {
 	];
 	return formatTable(rows.filter(([, value]) => value));
 }
-
-export const languageOption = () =>
-	new Option('--language <code>', "the report's language").choices(['en', 'ko']).default('en');
 
 export async function printSharedReport(api, shareId, language) {
 	const report = await api.get(`/report-shares/${encodeURIComponent(shareId)}`);

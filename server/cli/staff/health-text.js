@@ -1,5 +1,4 @@
-import { formatTable } from '../output.js';
-import { koreanTime } from './consultation.js';
+import { formatTable, koreanTime } from '../output.js';
 
 export const NEXT_STEPS = {
 	accept: 'accept, ask or decline',

@@ -2,8 +2,7 @@ import { InvalidArgumentError, Option } from 'commander';
 import { seoulInstant } from '../../../domain/dates.js';
 import { applicationStates } from '../../../domain/health/applications.js';
 import { readDate, tidyLine } from '../../../domain/typed-input.js';
-import { printJson } from '../output.js';
-import { koreanTime } from './consultation.js';
+import { koreanTime, printJson } from '../output.js';
 import { describeApplication, NEXT_STEPS } from './health-text.js';
 
 const applicationPath = (id) => `/health-applications/${encodeURIComponent(id)}`;
