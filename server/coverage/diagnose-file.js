@@ -2,7 +2,7 @@ import { diagnose } from '../../domain/coverage/diagnose.js';
 import { guidelineSchema, portfolioSchema } from '../../domain/coverage/file-schemas.js';
 import { printJson } from '../cli/output.js';
 import { formatReport } from '../cli/report-text.js';
-import { readJsonFile } from './json-file.js';
+import { readJsonFile } from '../core/json-file.js';
 
 export function diagnoseFile(file, { json, guideline, language, encoding }) {
 	const portfolio = readJsonFile(file, portfolioSchema, encoding);

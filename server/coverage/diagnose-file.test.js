@@ -6,8 +6,8 @@ import { after, test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { portfolioSchema } from '../../domain/coverage/file-schemas.js';
 import { DEFAULT_GUIDELINE } from '../../domain/coverage/guideline.js';
+import { readJsonFile } from '../core/json-file.js';
 import { runCli } from '../testing/helpers.js';
-import { readJsonFile } from './json-file.js';
 import { settings } from './settings.js';
 
 const EXAMPLE = fileURLToPath(new URL('../../docs/examples/portfolio.json', import.meta.url));

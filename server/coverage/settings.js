@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { guidelineSchema } from '../../domain/coverage/file-schemas.js';
 import { DEFAULT_GUIDELINE } from '../../domain/coverage/guideline.js';
-import { readJsonFile } from './json-file.js';
+import { readJsonFile } from '../core/json-file.js';
 
 function readGuideline(path, context) {
 	try {

@@ -1,7 +1,7 @@
 import { SingleBar } from 'cli-progress';
 import { IMPORT_BATCH_ROWS } from '../../../domain/health/hospital-schemas.js';
 import { UsageError } from '../../core/errors.js';
-import { readText } from '../../coverage/json-file.js';
+import { readText } from '../../core/text-file.js';
 import { readDirectory } from '../../health/directory/read-file.js';
 import { printable } from '../output.js';
 

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { describeIssue } from '../../coverage/json-file.js';
+import { describeIssue } from '../../core/json-file.js';
 import { findIssues } from './checks.js';
 import { BATCH_LINES, MAX_LINE_CHARACTERS } from './limits.js';
 import { customerSchema } from './schema.js';

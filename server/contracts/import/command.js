@@ -1,7 +1,7 @@
-import { stat } from 'node:fs/promises';
 import { MultiBar } from 'cli-progress';
 import { printable } from '../../cli/output.js';
 import { UsageError } from '../../core/errors.js';
+import { sizeOfFile } from '../../core/text-file.js';
 import { readBatches } from './read-file.js';
 
 /** A dry run stores nothing, so the server cannot see that an earlier batch held the same policy. */
@@ -23,12 +23,11 @@ function describe({ dryRun, customers, contracts, unchanged, refused }) {
 }
 
 export async function importFile(api, path, { dryRun = false, encoding }) {
-	const file = await stat(path);
-	if (file.isDirectory()) throw new UsageError(`${path} is a folder, not a file.`);
+	const size = sizeOfFile(path);
 	const summary = { dryRun, customers: 0, contracts: 0, unchanged: 0, refused: 0 };
 	const recall = recallEarlierLines();
 	const bars = new MultiBar({ format: '{bar} {percentage}%, {eta_formatted} left', clearOnComplete: true });
-	const bar = bars.create(file.size, 0);
+	const bar = bars.create(size, 0);
 	const complain = (text) => (process.stderr.isTTY ? bars.log(`${text}\n`) : console.error(text));
 
 	function count({ number, problem, added }) {

@@ -1,29 +1,11 @@
-import { createReadStream } from 'node:fs';
 import { UsageError } from '../../core/errors.js';
+import { streamText } from '../../core/text-file.js';
 import { BATCH_CHARACTERS, BATCH_LINES, MAX_LINE_CHARACTERS } from './limits.js';
-
-async function* readText(path, encoding, onBytes) {
-	try {
-		const decoder = new TextDecoder(encoding, { fatal: true });
-		for await (const bytes of createReadStream(path)) {
-			onBytes(bytes.length);
-			yield decoder.decode(bytes, { stream: true });
-		}
-		yield `${decoder.decode()}\n`;
-	} catch (error) {
-		if (error.code === 'ERR_ENCODING_NOT_SUPPORTED')
-			throw new UsageError(`--encoding ${encoding} is not a known encoding.`);
-		if (error.code !== 'ERR_ENCODING_INVALID_ENCODED_DATA') throw error;
-		throw new UsageError(
-			`${path} is not ${encoding} text. Save it as UTF-8, or name its encoding with --encoding.`,
-		);
-	}
-}
 
 async function* readLines(path, encoding, onBytes) {
 	let number = 0;
 	let rest = '';
-	for await (const text of readText(path, encoding, onBytes)) {
+	for await (const text of streamText(path, encoding, onBytes)) {
 		// A final \r waits for the next piece, which may begin with its \n.
 		const lines = (rest + text).split(/\r\n|\n|\r(?!$)/);
 		const tooLong = lines.findIndex((line) => line.length > MAX_LINE_CHARACTERS);

@@ -1,5 +1,5 @@
-import { readFileSync, statSync } from 'node:fs';
-import { UsageError } from '../core/errors.js';
+import { UsageError } from './errors.js';
+import { readText } from './text-file.js';
 
 const MAX_BYTES = 20 * 1024 * 1024;
 const PROBLEMS_SHOWN = 20;
@@ -25,24 +25,9 @@ export function describeIssue({ path, message, input }) {
 	return `  ${field.slice(1) || 'the file'}: ${cause}${found}`;
 }
 
-/** A file's text, strictly in the named encoding. */
-export function readText(path, encoding, maxBytes = MAX_BYTES) {
-	if (statSync(path).isDirectory()) throw new UsageError(`${path} is a folder, not a file.`);
-	if (statSync(path).size > maxBytes) throw new UsageError(`${path} is over ${maxBytes / 1024 / 1024} MB.`);
-	const bytes = readFileSync(path);
-	try {
-		return new TextDecoder(encoding, { fatal: true }).decode(bytes);
-	} catch (error) {
-		if (error instanceof RangeError) throw new UsageError(`--encoding ${encoding} is not a known encoding.`);
-		throw new UsageError(
-			`${path} is not ${encoding} text. Save it as UTF-8, or name its encoding with --encoding.`,
-		);
-	}
-}
-
 /** A JSON file's checked content. A refusal names each field and its cause. */
 export function readJsonFile(path, schema, encoding = 'utf-8') {
-	const text = readText(path, encoding);
+	const text = readText(path, encoding, MAX_BYTES);
 	let content;
 	try {
 		content = JSON.parse(text);
