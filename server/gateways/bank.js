@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { DECLINE_REASONS } from '../../domain/contracts/states.js';
+import { createJsonCaller } from './json-caller.js';
 
 export const settings = {
 	BANK_URL: z.url({ protocol: /^https?$/ }),
@@ -16,17 +17,7 @@ const transferReply = z.discriminatedUnion('status', [
 
 /** Each call throws unless the bank gave a clear answer, and a throw says nothing of whether money moved. */
 export function connect({ BANK_URL, BANK_API_KEY, BANK_TIMEOUT_MS }) {
-	const call = (method, path, body) =>
-		fetch(`${BANK_URL.replace(/\/$/, '')}${path}`, {
-			method,
-			body: body && JSON.stringify(body),
-			headers: {
-				authorization: `Bearer ${BANK_API_KEY}`,
-				...(body && { 'content-type': 'application/json' }),
-			},
-			redirect: 'error',
-			signal: AbortSignal.timeout(BANK_TIMEOUT_MS),
-		});
+	const call = createJsonCaller({ url: BANK_URL, key: BANK_API_KEY, timeoutMs: BANK_TIMEOUT_MS });
 
 	async function read(response, schema) {
 		const text = await response.text();

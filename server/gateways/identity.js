@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { Refusal } from '../core/errors.js';
+import { createJsonCaller } from './json-caller.js';
 
 const TIMEOUT_MS = 8000;
 
@@ -19,15 +20,11 @@ const subscriberReply = z.discriminatedUnion('match', [
 
 /** The identity and SMS provider. docs/gateways/identity.md describes its protocol. */
 export function connect({ IDENTITY_URL, IDENTITY_API_KEY }) {
+	const call = createJsonCaller({ url: IDENTITY_URL, key: IDENTITY_API_KEY, timeoutMs: TIMEOUT_MS });
+
 	async function post(path, body, replySchema) {
 		try {
-			const response = await fetch(`${IDENTITY_URL.replace(/\/$/, '')}${path}`, {
-				method: 'POST',
-				headers: { authorization: `Bearer ${IDENTITY_API_KEY}`, 'content-type': 'application/json' },
-				body: JSON.stringify(body),
-				redirect: 'error',
-				signal: AbortSignal.timeout(TIMEOUT_MS),
-			});
+			const response = await call('POST', path, body);
 			const reply = await response.json();
 			if (response.ok) return replySchema.parse(reply);
 		} catch {
