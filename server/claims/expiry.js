@@ -1,28 +1,26 @@
 import { sql } from 'kysely';
 import { deletionCutoff, deletionDate, noticeCutoff } from '../../domain/claims/expiry.js';
+import { inBatches } from '../core/batches.js';
 import { notify } from '../notifications/notify.js';
 import { eraseDraft } from './drafts.js';
 
 const BATCH = 100;
 
 /** Handles the due drafts a batch per transaction. One that its customer is editing is locked, and left. */
-async function sweep(ctx, isDue, handle) {
-	let count;
-	do {
-		count = await ctx.transact(async (tx) => {
-			const drafts = await tx
-				.selectFrom('claims')
-				.select(['id', 'userId'])
-				.where('state', '=', 'draft')
-				.where(isDue)
-				.limit(BATCH)
-				.forUpdate()
-				.skipLocked()
-				.execute();
-			for (const draft of drafts) await handle(ctx, tx, draft);
-			return drafts.length;
-		});
-	} while (count === BATCH);
+function sweep(ctx, isDue, handle) {
+	return inBatches(ctx, BATCH, async (tx) => {
+		const drafts = await tx
+			.selectFrom('claims')
+			.select(['id', 'userId'])
+			.where('state', '=', 'draft')
+			.where(isDue)
+			.limit(BATCH)
+			.forUpdate()
+			.skipLocked()
+			.execute();
+		for (const draft of drafts) await handle(ctx, tx, draft);
+		return drafts.length;
+	});
 }
 
 const tell = (ctx, tx, userId, notification) =>

@@ -1,5 +1,6 @@
 import { billThrough, monthOf } from '../../domain/premiums/schedule.js';
 import { insertAll } from '../contracts/insert-all.js';
+import { inBatches } from '../core/batches.js';
 
 const PER_TURN = 500;
 
@@ -38,6 +39,4 @@ async function billSome(ctx, tx) {
 	return contracts.length;
 }
 
-export async function billAll(ctx) {
-	while ((await ctx.transact((tx) => billSome(ctx, tx))) === PER_TURN);
-}
+export const billAll = (ctx) => inBatches(ctx, PER_TURN, (tx) => billSome(ctx, tx));
