@@ -1,4 +1,5 @@
 import { createPdf } from '../pdf/create.js';
+import { drawFooters } from '../pdf/footers.js';
 
 const INK = '#111114';
 const MUTED = '#5A5A61';
@@ -28,18 +29,6 @@ function drawTable(document, { widths, head, rows, total }) {
 	document.fontSize(9.5).table({ data, columnStyles, defaultStyle: CELL });
 }
 
-function drawFooters(document, number) {
-	const { count } = document.bufferedPageRange();
-	for (let page = 0; page < count; page++) {
-		document.switchToPage(page);
-		// Text below the bottom margin would start a new page.
-		document.page.margins.bottom = 0;
-		const [x, y] = [document.page.margins.left, document.page.height - 36];
-		document.fontSize(8).fillColor(MUTED).text(number, x, y);
-		document.text(`${page + 1} / ${count}`, x, y, { align: 'right' });
-	}
-}
-
 export function drawCertificate(content) {
 	return createPdf(content, (document) => {
 		const centred = (text, size) => document.fontSize(size).fillColor(INK).text(text, { align: 'center' });
@@ -57,6 +46,10 @@ export function drawCertificate(content) {
 		centred(content.statement, 11).moveDown();
 		centred(content.issuedOn, 11).moveDown();
 		centred(content.insurer, 17);
-		drawFooters(document, content.number);
+		drawFooters(document, (pageNumber) => {
+			const [x, y] = [document.page.margins.left, document.page.height - 36];
+			document.fontSize(8).fillColor(MUTED).text(content.number, x, y);
+			document.text(pageNumber, x, y, { align: 'right' });
+		});
 	});
 }

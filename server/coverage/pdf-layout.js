@@ -1,3 +1,5 @@
+import { drawFooters } from '../pdf/footers.js';
+
 export const COLOURS = {
 	text: '#111114',
 	muted: '#5A5A61',
@@ -80,15 +82,11 @@ export function flowOn(document) {
 			space(17);
 		},
 		footers(text) {
-			const { count } = document.bufferedPageRange();
-			for (let page = 0; page < count; page++) {
-				document.switchToPage(page);
-				// Text inside the margin would otherwise start a new page.
-				document.page.margins.bottom = 0;
+			drawFooters(document, (pageNumber) => {
 				const style = { y: document.page.height - 34, size: 8, colour: COLOURS.muted };
 				write(text, style);
-				write(`${page + 1} / ${count}`, { ...style, align: 'right' });
-			}
+				write(pageNumber, { ...style, align: 'right' });
+			});
 		},
 	};
 }
