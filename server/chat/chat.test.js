@@ -2,9 +2,8 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { after, before, beforeEach, test } from 'node:test';
 import sharp from 'sharp';
-import { notificationEvents } from '../consultation/testing.js';
 import { TEST_START } from '../testing/clock.js';
-import { eventually, uploadForm } from '../testing/helpers.js';
+import { eventually, notificationEvents, uploadForm } from '../testing/helpers.js';
 import { startTestServer } from '../testing/start.js';
 import { RECONNECTING, checkThousandMessages, joinChat } from './testing.js';
 

@@ -4,8 +4,9 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { after, before, test } from 'node:test';
 import sharp from 'sharp';
+import { outcome } from '../testing/helpers.js';
 import { startTestServer } from '../testing/start.js';
-import { blankImage, outcome, upload } from './fixtures.js';
+import { blankImage, upload } from './fixtures.js';
 
 let server, demo;
 before(async () => {

@@ -4,9 +4,9 @@ import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { after, afterEach, before, beforeEach, describe, test } from 'node:test';
 import { TEST_START } from '../testing/clock.js';
-import { eventually } from '../testing/helpers.js';
+import { eventually, outcome } from '../testing/helpers.js';
 import { startTestServer } from '../testing/start.js';
-import { claimFields, completeDraft, outcome, upload } from './fixtures.js';
+import { claimFields, completeDraft, upload } from './fixtures.js';
 
 let server, demo, fields;
 before(async () => (server = await startTestServer()));

@@ -34,5 +34,3 @@ export async function filedClaim(customer, incidentDate) {
 	const { id } = await completeDraft(customer, incidentDate);
 	return customer.ok.post(`/claims/${id}/submit`);
 }
-
-export const outcome = ({ status, body }) => [status, body.code];

@@ -3,8 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { after, before, test } from 'node:test';
+import { outcome } from '../testing/helpers.js';
 import { startTestServer } from '../testing/start.js';
-import { claimFields, completeDraft, filedClaim, outcome, upload } from './fixtures.js';
+import { claimFields, completeDraft, filedClaim, upload } from './fixtures.js';
 
 let server, demo, staff;
 before(async () => {

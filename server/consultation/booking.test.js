@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, before, beforeEach, test } from 'node:test';
 import { TEST_START } from '../testing/clock.js';
+import { notificationEvents } from '../testing/helpers.js';
 import { startTestServer } from '../testing/start.js';
-import { bookConsultation, notificationEvents, slotOn } from './testing.js';
+import { bookConsultation, slotOn } from './testing.js';
 
 let server, desk;
 before(async () => {

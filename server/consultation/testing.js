@@ -10,11 +10,3 @@ export async function bookConsultation(customer, request) {
 	const body = { channel: 'call', preferredAt: startsAt, ...request };
 	return customer.ok.post('/consult-requests', body, { 'idempotency-key': randomUUID() });
 }
-
-export async function notificationEvents(customer, area) {
-	const { items } = await customer.ok.get('/notifications');
-	return items
-		.filter((item) => item.area === area)
-		.map((item) => item.event)
-		.reverse();
-}

@@ -52,3 +52,15 @@ export function uploadForm(bytes, fields = {}) {
 	form.set('file', new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');
 	return form;
 }
+
+/** The events in a customer's inbox from one area, oldest first. */
+export async function notificationEvents(customer, area) {
+	const { items } = await customer.ok.get('/notifications');
+	return items
+		.filter((item) => item.area === area)
+		.map((item) => item.event)
+		.reverse();
+}
+
+/** A reply's status, and its code if it is a refusal. */
+export const outcome = ({ status, body }) => [status, body.code];
