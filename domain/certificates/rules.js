@@ -9,7 +9,7 @@ export const CERTIFICATE_NEEDS = {
 };
 export const CERTIFICATE_TYPES = Object.keys(CERTIFICATE_NEEDS);
 export const DELIVERIES = ['view', 'email', 'post'];
-export const YEARS_OFFERED = 6;
+const YEARS_OFFERED = 6;
 
 export const certificateStates = stateMachine('certificate', {
 	requested: ['sent', 'failed'],

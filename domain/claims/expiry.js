@@ -1,7 +1,7 @@
 import { DAY_MS, seoulDate } from '../dates.js';
 
-export const DRAFT_NOTICE_DAYS = 23;
-export const DRAFT_LIFE_DAYS = 30;
+const DRAFT_NOTICE_DAYS = 23;
+const DRAFT_LIFE_DAYS = 30;
 const NOTICE_PERIOD_DAYS = DRAFT_LIFE_DAYS - DRAFT_NOTICE_DAYS;
 
 const daysFrom = (instant, days) => new Date(new Date(instant).getTime() + days * DAY_MS);

@@ -1,7 +1,7 @@
 import { daysBetween, seoulDate, shiftDays } from '../dates.js';
 import { STEP } from './draft.js';
 
-export const RECLAIM_DAYS = 180;
+const RECLAIM_DAYS = 180;
 
 const SAME_FIELDS = ['contractId', 'insuredId', 'incidentType'];
 const COPIED_FIELDS = [...SAME_FIELDS, 'hospital', 'diagnosisCode', 'bankAccountId'];

@@ -41,7 +41,7 @@ function isDeskSlot(startsAt, calendar) {
 }
 
 /** The span in which a slot may start: `from` inclusive, `until` exclusive. */
-export const bookingWindow = (now) => ({
+const bookingWindow = (now) => ({
 	from: new Date(new Date(now).getTime() + NOTICE_MINUTES * MINUTE_MS),
 	until: seoulInstant(shiftDays(seoulDate(now), BOOKING_DAYS + 1)),
 });

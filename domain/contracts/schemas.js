@@ -3,11 +3,11 @@ import { lineField } from '../fields.js';
 import { findBank, readAccountNumber } from './banks.js';
 
 /** Gives the bank's Korean name. */
-export const bankField = lineField(40)
+const bankField = lineField(40)
 	.refine((text) => !text || findBank(text), 'unknown_bank')
 	.transform((text) => findBank(text).ko);
 
-export const accountNumberField = lineField(40)
+const accountNumberField = lineField(40)
 	.refine((text) => !text || readAccountNumber(text), 'invalid_account_number')
 	.transform(readAccountNumber);
 

@@ -5,8 +5,8 @@ import { dependantsField } from './schemas.js';
 
 // The two files that people write: a portfolio for `diagnose`, and an insurer's own guideline.
 
-export const MAX_POLICIES = 20_000;
-export const MAX_LINES_PER_POLICY = 20_000;
+const MAX_POLICIES = 20_000;
+const MAX_LINES_PER_POLICY = 20_000;
 
 const identifier = z.preprocess(
 	(value) => (Number.isSafeInteger(value) ? String(value) : value),

@@ -6,7 +6,7 @@ import { isTheirs, UNREAD_REASONS } from './counting.js';
 const ORDINARY_END_AGE = 80;
 
 /** Most important first. */
-export const FINDING_KINDS = [
+const FINDING_KINDS = [
 	'gap',
 	'duplicateIndemnity',
 	'endsSoon',

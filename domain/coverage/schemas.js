@@ -5,7 +5,7 @@ import { CATEGORIES, SCOPES } from './categories.js';
 import { MAX_DAILY_BENEFIT } from './counting.js';
 import { EARLIEST_BIRTH_DATE, RELATIONS, SEXES } from './persons.js';
 
-export const MAX_DEPENDANTS = 20;
+const MAX_DEPENDANTS = 20;
 export const MAX_MANUAL_LINES = 30;
 
 const fromDigits = (value) =>

@@ -3,7 +3,7 @@ import { judgeLines, totalsByCategory } from './counting.js';
 import { distinctPolicies } from './policies.js';
 import { profileOf, targetsFor } from './targets.js';
 
-export const againstTargets = (held, targets) =>
+const againstTargets = (held, targets) =>
 	CATEGORIES.map((category) => ({
 		category,
 		held: held[category] ?? 0,

@@ -2,7 +2,7 @@ import { isInForce, transferStates } from '../contracts/states.js';
 import { daysBetween } from '../dates.js';
 
 export const LOAN_KINDS = ['draw', 'repay'];
-export const LOAN_STEP = 10_000;
+const LOAN_STEP = 10_000;
 export const loanStates = transferStates('loan');
 
 export const largestDraw = (loanAvailable) => loanAvailable - (loanAvailable % LOAN_STEP);

@@ -17,7 +17,7 @@ export const yearlyPremiumOf = (premium, cycle) =>
 	cycle === 'single' ? 0 : (premium * 12) / CYCLE_MONTHS[cycle];
 
 /** Always a share of the yearly premium, so changing the cycle and back cannot drift. */
-export const premiumFor = (yearlyPremium, months) => Math.floor((yearlyPremium * months) / 12);
+const premiumFor = (yearlyPremium, months) => Math.floor((yearlyPremium * months) / 12);
 
 /**
  * @typedef {object} Terms
@@ -37,7 +37,7 @@ export function nextInstalment({ cycle, yearlyPremium, debitDay, nextBillMonth: 
 }
 
 /** The month that follows an instalment, or null when it was the last. */
-export function monthAfter({ month, months }, lastPremiumMonth) {
+function monthAfter({ month, months }, lastPremiumMonth) {
 	const next = addMonths(month, months);
 	return lastPremiumMonth && next > lastPremiumMonth ? null : next;
 }

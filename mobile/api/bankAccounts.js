@@ -1,7 +1,7 @@
 import { useAction } from './useAction';
 import { usePagedQuery } from './usePagedQuery';
 
-export const bankAccountsKey = ['bankAccounts'];
+const bankAccountsKey = ['bankAccounts'];
 const refreshes = ['bankAccounts'];
 
 export const useBankAccounts = () =>

@@ -4,8 +4,8 @@ import { photoForm } from '@/device/photos';
 import { api, getJson } from './client';
 import { queryClient } from './queryClient';
 
-export const chatThreadKey = ['chat', 'thread'];
-export const recentMessagesKey = ['chat', 'recent'];
+const chatThreadKey = ['chat', 'thread'];
+const recentMessagesKey = ['chat', 'recent'];
 
 const threadQuery = { queryKey: chatThreadKey, queryFn: ({ signal }) => getJson('/chat/thread', { signal }) };
 

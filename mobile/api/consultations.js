@@ -7,8 +7,8 @@ import { usePagedQuery } from './usePagedQuery';
 
 // None of this is kept on the device: a summary is erased with its report.
 
-export const consultationKey = (id) => ['consultation', 'requests', id];
-export const reportShareKey = (id) => ['consultation', 'shares', id];
+const consultationKey = (id) => ['consultation', 'requests', id];
+const reportShareKey = (id) => ['consultation', 'shares', id];
 
 export const useSlots = () =>
 	useQuery({

@@ -3,7 +3,7 @@ import { getJson } from './client';
 import { useAction } from './useAction';
 import { usePagedQuery } from './usePagedQuery';
 
-export const contractsKey = ['contracts', 'list'];
+const contractsKey = ['contracts', 'list'];
 
 // One page holds every contract of any real customer, so a picker needs no paging.
 export const useContracts = () =>

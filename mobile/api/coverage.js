@@ -3,7 +3,7 @@ import { getJson } from './client';
 import { queryClient } from './queryClient';
 import { useAction } from './useAction';
 
-export const householdKey = ['coverage', 'household'];
+const householdKey = ['coverage', 'household'];
 const refreshKey = ['coverage', 'refresh'];
 const refreshes = ['coverage'];
 // The socket announces each insurer as it answers; this is for when the socket is down.

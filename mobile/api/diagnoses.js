@@ -4,7 +4,7 @@ import { queryClient } from './queryClient';
 import { useAction } from './useAction';
 import { usePagedQuery } from './usePagedQuery';
 
-export const diagnosisKey = (id) => ['coverage', 'diagnoses', id];
+const diagnosisKey = (id) => ['coverage', 'diagnoses', id];
 
 // Reports are not kept on the device: one that a withdrawal has erased must not live on there.
 export const useDiagnosis = (id) =>

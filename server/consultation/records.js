@@ -29,7 +29,7 @@ export const selectRequests = (db) =>
 		]);
 
 /** Without `userId`, as staff call it, any customer's request is found. */
-export const findRequest = (db, id, userId) =>
+const findRequest = (db, id, userId) =>
 	selectRequests(db)
 		.where('consultRequests.id', '=', id)
 		.$if(Boolean(userId), (query) => query.where('consultRequests.userId', '=', userId))

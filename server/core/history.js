@@ -50,10 +50,3 @@ export function readHistory(db, id) {
 		.orderBy('id')
 		.execute();
 }
-
-export function eraseHistory(tx, ids) {
-	return tx
-		.deleteFrom('stateHistory')
-		.where((eb) => eb('subjectId', '=', eb.fn.any(eb.val(ids))))
-		.execute();
-}
