@@ -16,7 +16,7 @@ function readKoreanTime(text) {
 }
 
 const encodingOption = () =>
-	new Option('--encoding <name>', 'of the file, such as euc-kr or utf-16le').default('utf-8');
+	new Option('--encoding <name>', 'of the file, such as cp949 or utf-16le').default('utf-8');
 
 function addQueueCommands(care, api) {
 	const show = (application) => api.print(application, describeApplication(application));

@@ -81,17 +81,23 @@ test('a bad row or an unfinished import leaves the old directory whole', async (
 	assert.equal((await server.staff('claims').post('/hospital-imports')).status, 403);
 });
 
-test('an EUC-KR file needs --encoding, then replaces the directory; a crowded area comes in pages', async () => {
+test('a CP949 file needs --encoding, then replaces the directory; a crowded area comes in pages', async () => {
 	const [clinic, seoul] = ['\xc0\xc7\xbf\xf8', '\xbc\xad\xbf\xef'];
 	const rows = Array.from(
 		{ length: 2100 },
 		(_, index) => `${clinic} ${index},${seoul},${37.5 + index / 1e4},127`,
 	);
-	const file = Buffer.from(['name,address,lat,lon', ...rows].join('\r\n'), 'latin1');
+	const file = Buffer.from(
+		['name,address,lat,lon', `\x8c\x63${clinic},${seoul},35,129`, ...rows].join('\r\n'),
+		'latin1',
+	);
 	assert.match((await importFile(file)).stderr, /--encoding/);
-	const { stdout, stderr } = await importFile(file, '--encoding', 'euc-kr');
-	assert.match(stderr, /100% 2100\/2100/);
-	assert.equal(stdout, 'The directory now holds 2100 hospitals.\n');
+	const cutShort = await importFile(Buffer.concat([file, Buffer.of(0x8c)]), '--encoding', 'cp949');
+	assert.match(cutShort.stderr, /is not cp949 text/);
+	const { stdout, stderr } = await importFile(file, '--encoding', 'cp949');
+	assert.deepEqual(await search({ q: '똠' }), ['똠의원']);
+	assert.match(stderr, /100% 2101\/2101/);
+	assert.equal(stdout, 'The directory now holds 2101 hospitals.\n');
 	assert.deepEqual([await search({ q: '의원 2099' }), await search({ q: '푸른솔' })], [['의원 2099'], []]);
 
 	const first = await member.ok.post('/hospitals/nearby', SEOUL);

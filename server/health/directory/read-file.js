@@ -73,7 +73,7 @@ export function readDirectory(text) {
 		problems: [...problems, { line, message }],
 		warnings,
 	});
-	// Text read in the wrong encoding shows itself this way: UTF-16 as NULs, rare CP949 syllables as C1 codes.
+	// Text read in the wrong encoding shows itself this way: UTF-16 read as UTF-8 is full of NULs.
 	const garbled = lines.findIndex((line) => /[^\P{Cc}\t]/u.test(line));
 	if (garbled !== -1)
 		return refused(garbled + 1, 'it holds control characters; save the file as UTF-8, or check --encoding');
