@@ -6,6 +6,7 @@ import { forgetResults, once } from '../core/idempotency.js';
 import { lockCustomer } from '../core/ownership.js';
 import { wholeList } from '../core/paging.js';
 import { idParams } from '../core/validation.js';
+import { removeFromHealthCare } from '../health/person-removal.js';
 import { announceChange } from '../notifications/notify.js';
 
 const FOREIGN_KEY_VIOLATION = '23503';
@@ -58,7 +59,8 @@ function refuseRepeat(family, { id, name, birthDate }) {
 
 export function personRoutes(app, ctx) {
 	const body = familyMemberSchema(ctx.today);
-	const announce = (tx, userId) => announceChange(ctx, tx, userId, ['persons', 'coverage', 'health']);
+	const announce = (tx, userId) =>
+		announceChange(ctx, tx, userId, ['persons', 'coverage', 'health', 'notifications']);
 
 	app.get('/persons', { schema: { summary: 'The customer and their family' } }, async ({ userId }) =>
 		wholeList(await listFamily(ctx.db, userId)),
@@ -110,6 +112,7 @@ export function personRoutes(app, ctx) {
 			try {
 				await ctx.transact(async (tx) => {
 					const { id } = findEditable(await lockFamily(tx, userId), params.id);
+					await removeFromHealthCare(tx, userId, id);
 					await tx.deleteFrom('persons').where('id', '=', id).execute();
 					await forgetResults(tx, userId, '/api/diagnoses');
 					announce(tx, userId);

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { shiftDays } from '../../domain/dates.js';
+import { readHistory } from '../core/history.js';
 import { startTestServer } from '../testing/start.js';
 
 const server = await startTestServer();
@@ -237,4 +239,36 @@ test('a booking made on a Friday night is confirmed from the command line, with 
 		(await demo.ok.get('/home')).needs.find(({ kind }) => kind === 'appointmentToday').dueAt,
 		'2027-01-12T01:30:00.000Z',
 	);
+});
+
+test('a family member is removed only once no booking or reading would be lost', async () => {
+	const customer = await server.signIn('senior');
+	const mother = { name: '박말순', birthDate: '1938-03-01', sex: 'female', relation: 'parent' };
+	const { id: personId } = await customer.ok.post('/persons', mother);
+	const remove = async () => refusal(await customer.delete(`/persons/${personId}`));
+	const date = shiftDays(server.ctx.today(), 7);
+	const apply = (body) => customer.ok.post('/health-applications', { ...body, personId });
+	const programme = await apply({ serviceId: 'digital-programme', consent: true });
+	const booked = await apply({ ...booking, answers: { ...booking.answers, dates: [date] } });
+	await care.ok.post(`${pathOf(booked)}/accept`, { startsAt: `${date}T10:30:00+09:00` });
+
+	assert.deepEqual(await remove(), [409, 'person_has_application']);
+	await customer.ok.post(`${pathOf(booked)}/cancel`);
+	assert.deepEqual(await remove(), [409, 'person_in_programme']);
+	await customer.ok.delete(`/health-programmes/${programme.id}`);
+	assert.deepEqual(await remove(), [409, 'person_booking_held']);
+	await care.ok.post(`${pathOf(booked)}/release`, {});
+
+	await customer.ok.delete(`/persons/${personId}`);
+	const { items } = await customer.ok.get('/notifications');
+	assert.ok(items.length > 0 && items.every(({ link }) => !link.includes(booked.id)));
+	assert.deepEqual(await readHistory(server.db, booked.id), []);
+});
+
+test('an application without answers reaches staff with its note and a number to call', async () => {
+	const customer = await server.addCustomer();
+	const bare = { serviceId: 'health-consultation', consent: true, note: '전화 주세요' };
+	assert.equal((await customer.post('/health-applications', { ...bare, answers: {} })).status, 400);
+	const { note, lines } = await care.ok.get(pathOf(await customer.ok.post('/health-applications', bare)));
+	assert.deepEqual([note, lines.map(({ type }) => type)], ['전화 주세요', ['mobile']]);
 });

@@ -3,8 +3,7 @@ import { seoulDate } from '../../domain/dates.js';
 import { PROGRAMME_ID } from '../../domain/health/applications.js';
 import { streakOn } from '../../domain/health/readings.js';
 import { screeningsFor } from '../../domain/health/screenings.js';
-
-const linkTo = ({ id }) => `/health/applications/${id}`;
+import { linkTo } from './applications/records.js';
 
 function needsOf(application, today) {
 	const { id, title, askedAt, appointmentAt } = application;

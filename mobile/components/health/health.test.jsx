@@ -97,7 +97,11 @@ test('a parent added on the form gets a programme with goals and readings of her
 	await sees('7,000 steps · 7h');
 
 	await tap('김순자', 'radio');
+	await tap('Leave and erase everything');
+	await sees('End the programme for 김순자?');
+	await tap('Cancel');
 	await tap(/All readings/);
+	await sees('김순자 · All readings');
 	await tap('Add a day');
 	await tap('Previous month');
 	await tap(/^\w+ 15 /, 'radio');
@@ -107,6 +111,33 @@ test('a parent added on the form gets a programme with goals and readings of her
 	const { items } = await api.get('/health-programmes');
 	const readings = await Promise.all(items.map(({ id }) => api.get(`/health-programmes/${id}/readings`)));
 	expect(readings.map((page) => page.items.map(({ sleepHours }) => sleepHours))).toEqual([[], [8]]);
+});
+
+test("a draft for a family member who was removed is not sent as the customer's own", async () => {
+	const as = await server.addCustomer();
+	const api = await server.as(as);
+	const mother = { name: '김순자', birthDate: '1961-02-03', sex: 'female', relation: 'parent' };
+	const { id } = await api.post('/persons', mother);
+	const path = '/health/services/digital-programme';
+	await renderApp({ as, path });
+	await tap('Apply');
+	await tap('김순자', 'radio');
+	await tap(/I agree for 김순자/, 'checkbox');
+
+	await api.delete(`/persons/${id}`);
+	await restartApp({ path });
+	await tap('Continue your application');
+	await waitFor(() => expect(screen.queryByRole('radio', { name: '김순자' })).toBeNull());
+	await tap('Join the programme');
+	await sees('Choose one from the list.');
+	expect((await api.get('/health-applications')).items).toEqual([]);
+});
+
+test('a customer without a contract is told why booking is closed, and where to go', async () => {
+	await renderApp({ as: await server.addCustomer(), path: '/health/services/hospital-booking' });
+	await sees('You need a contract in force to apply.');
+	await tap('Check my contracts');
+	await sees('Find my insurance');
 });
 
 test('nearby asks the phone for its location, and recovers from a refusal and a failure', async () => {

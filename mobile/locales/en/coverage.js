@@ -194,7 +194,7 @@ export default {
 		remove: 'Remove',
 		removeTitle: 'Remove {{name}}?',
 		removeText:
-			'Their reports, health applications and readings, and the policies that you added for them, are deleted too.',
+			'Their reports, past health applications and the policies that you added for them are deleted too.',
 	},
 	relations: { self: 'Myself', spouse: 'Spouse', child: 'Child', parent: 'Parent', other: 'Other relative' },
 	sexes: { female: 'Female', male: 'Male' },

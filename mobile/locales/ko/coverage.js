@@ -186,7 +186,7 @@ export default {
 		relation: '관계',
 		remove: '삭제',
 		removeTitle: '{{name}} 님을 삭제할까요?',
-		removeText: '이분의 보고서, 건강관리 신청과 기록, 직접 추가하신 보험도 함께 삭제됩니다.',
+		removeText: '이분의 보고서, 지난 헬스케어 신청 내역, 직접 추가하신 보험도 함께 삭제됩니다.',
 	},
 	relations: { self: '본인', spouse: '배우자', child: '자녀', parent: '부모', other: '그 밖의 가족' },
 	sexes: { female: '여성', male: '남성' },

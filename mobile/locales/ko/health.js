@@ -17,6 +17,8 @@ export default {
 		notEligible: '신청 불가',
 		inProgress: '진행 중',
 		alreadyOpen: '이미 진행 중인 신청이 있습니다.',
+		noContract: '유지 중인 계약이 있어야 신청할 수 있습니다.',
+		findContracts: '내 계약 확인하기',
 		apply: '신청하기',
 		applyForFamily: '가족 대신 신청하기',
 		resume: '이어서 신청하기',
@@ -162,6 +164,7 @@ export default {
 		export: 'CSV 파일로 내보내기',
 		exportHint: '보관하거나 진료 때 보여 주세요',
 		leave: '그만두고 기록 모두 삭제',
+		leavingFamily: '{{name}} 님의 프로그램을 그만두시겠습니까?',
 		leaving: {
 			title: '프로그램을 그만두시겠습니까?',
 			message: '목표와 모든 기록이 삭제되며 되돌릴 수 없습니다. 필요하면 먼저 파일로 내보내 주세요.',
@@ -232,7 +235,7 @@ export default {
 		up: '전주보다 {{value}} 증가',
 		down: '전주보다 {{value}} 감소',
 		same: '전주와 같습니다',
-		systolic: '최고 혈압 {{value}}',
+		systolic: '최고 혈압 {{value}}mmHg',
 	},
 	readings: {
 		title: '전체 기록',
@@ -289,11 +292,11 @@ export default {
 		due: '{{date}}까지',
 		done: '올해 검진 완료',
 		later: '{{year}}년 대상',
-		rule_one: '{{age}}세부터 {{count}}년마다',
-		rule_other: '{{age}}세부터 {{count}}년마다',
+		yearly: '{{age}}세부터 매년',
+		rule: '{{age}}세부터 {{years}}년마다',
 		book: '예약',
 		bookThis: '{{title}} 예약',
-		markDone: '검진 완료',
+		markDone: '이미 받았습니다',
 		riskTitle: '간암·폐암 검진',
 		riskText: '간염이나 오랜 흡연력 등이 있는 고위험군만 대상입니다. 해당하는지 의사와 상담해 주세요.',
 		disclaimer:
@@ -317,7 +320,7 @@ export default {
 	errors: {
 		out_of_range: '{{min}}~{{max}} 사이의 숫자를 입력해 주세요.',
 		date_out_of_range: '{{min, date}}부터 {{max, date}} 사이의 날짜를 골라 주세요.',
-		not_a_number: '숫자로 입력해 주세요.',
+		not_a_number: '숫자 하나만 입력해 주세요.',
 		reading_empty: '한 가지 이상 입력해 주세요.',
 		pressure_needs_both: '최고 혈압과 최저 혈압을 모두 입력해 주세요.',
 		pressure_reversed: '최고 혈압보다 낮아야 합니다.',
@@ -332,6 +335,10 @@ export default {
 		no_question: '이미 답변한 문의입니다.',
 		no_appointment: '아직 확정된 예약이 없습니다.',
 		programme_required: '디지털 건강 프로그램에 먼저 참여해 주세요.',
+		person_has_application: '진행 중인 헬스케어 신청이 있습니다. 건강 탭에서 먼저 취소해 주세요.',
+		person_in_programme:
+			'디지털 건강 프로그램에 참여 중인 가족입니다. 건강 탭에서 프로그램을 그만두신 뒤 삭제할 수 있습니다.',
+		person_booking_held: '취소하신 예약을 병원에 알리고 있습니다. 처리가 끝난 뒤 다시 시도해 주세요.',
 		screening_not_due: '올해 대상인 검진이 아닙니다.',
 	},
 };

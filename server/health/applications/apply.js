@@ -45,6 +45,9 @@ export async function readForm(ctx, db, { fields }, user, body) {
 	return { answers, lines, note: body.note ?? '' };
 }
 
+/** With no answers at all, an application is a request to be called: staff ask for the rest. */
+const callBackForm = ({ fields }) => ({ fields: fields.filter(({ type }) => type === 'mobile') });
+
 async function checkApplicant(ctx, tx, userId, service, person) {
 	const hasContract = await holdsContract(tx, userId);
 	const unmet = unmetConditions(service.eligibility, { person, hasContract, today: ctx.today() });
@@ -86,7 +89,7 @@ export async function apply(ctx, tx, userId, body) {
 	);
 	if (!person) throw notFound();
 	await checkApplicant(ctx, tx, userId, service, person);
-	const form = await readForm(ctx, tx, service, user, body);
+	const form = await readForm(ctx, tx, body.answers ? service : callBackForm(service), user, body);
 	await giveConsent(ctx, tx, userId, 'healthData');
 
 	const createdAt = ctx.now();

@@ -73,12 +73,14 @@ export async function presentWithTimeline(ctx, row) {
 	return { ...presentApplication(ctx, row), timeline: [...states, ...entries].sort((a, b) => a.at - b.at) };
 }
 
+export const linkTo = ({ id }) => `/health/applications/${id}`;
+
 export const notificationOf = (event, { id, serviceId }, params) => ({
 	kind: 'service',
 	area: 'health',
 	event,
 	params,
-	link: serviceId === PROGRAMME_ID ? '/health' : `/health/applications/${id}`,
+	link: serviceId === PROGRAMME_ID ? '/health' : linkTo({ id }),
 });
 
 /** What an application that has ended no longer waits for. */

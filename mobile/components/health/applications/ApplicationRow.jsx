@@ -2,7 +2,7 @@ import { HAPPY_PATH, isOpen, PROGRAMME_ID } from '@insurance-claims/domain/healt
 import { Badge, Row, Steps } from '@/components/ui';
 import { serviceIcon } from '../catalogue/icons';
 import { applicationPath } from '../paths';
-import { dotted, useHealthText } from '../useHealthText';
+import { dotted, familyName, useHealthText } from '../useHealthText';
 
 export const STATE_TONES = {
 	applied: 'link',
@@ -43,7 +43,7 @@ export function ApplicationRow({ application }) {
 			<Row
 				icon={serviceIcon(service.icon)}
 				title={local(service.title)}
-				subtitle={dotted(person.relation !== 'self' && person.name, when, subject && local(subject.value))}
+				subtitle={dotted(familyName(person), when, subject && local(subject.value))}
 				trailing={<StateBadge application={application} />}
 				href={applicationPath(application)}
 			/>

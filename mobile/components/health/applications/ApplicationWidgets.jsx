@@ -1,3 +1,4 @@
+import { seoulDate } from '@insurance-claims/domain/dates';
 import { formatMobile } from '@insurance-claims/domain/account/credentials';
 import { HAPPY_PATH, isOpen } from '@insurance-claims/domain/health/applications';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
@@ -35,7 +36,7 @@ export function AppointmentWidget({ application: { id, state, appointment } }) {
 			<Row
 				icon={CalendarCheck}
 				title={format.dateTime(startsAt)}
-				subtitle={isOpen(state) && t('appointment.reminders')}
+				subtitle={isOpen(state) && seoulDate(startsAt) > format.today() && t('appointment.reminders')}
 			/>
 			{place ? <Row icon={MapPin} title={place} subtitle={address} action={callButton} /> : null}
 			{instructions ? <Row icon={Info} title={instructions} /> : null}

@@ -2,7 +2,7 @@ import { PROGRAMME_ID } from '@insurance-claims/domain/health/applications';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { useHealthServices } from '@/api/health';
-import { Button, QueryView, Screen } from '@/components/ui';
+import { Button, QueryView, Screen, Text } from '@/components/ui';
 import { ApplySheet } from '../form/ApplySheet';
 import { useHasDraft } from '../form/drafts';
 import { applicationPath } from '../paths';
@@ -18,9 +18,19 @@ function MainAction({ service, onApply }) {
 	const id = service.people.find((person) => person.openApplicationId)?.openApplicationId;
 	const [self] = service.people;
 	const label = t(service.id === PROGRAMME_ID ? 'programme.open' : 'service.seeApplication');
+	const lacksContract = self.unmet.some(({ code }) => code === 'needsContract');
+	if (lacksContract && !id) {
+		return (
+			<>
+				<Text variant="label" tone="muted" maxScale={1.3} className="text-center">
+					{t('service.noContract')}
+				</Text>
+				<Button label={t('service.findContracts')} href="/contracts" />
+			</>
+		);
+	}
 	// The form can add a family member, who may meet conditions that nobody listed does.
-	const isOpenToFamily =
-		!service.eligibility.selfOnly && !self.unmet.some(({ code }) => code === 'needsContract');
+	const isOpenToFamily = !service.eligibility.selfOnly && !lacksContract;
 	return (
 		<>
 			{id ? (

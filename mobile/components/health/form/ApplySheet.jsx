@@ -1,4 +1,4 @@
-import { idField } from '@insurance-claims/domain/fields';
+import { choiceField } from '@insurance-claims/domain/fields';
 import { PROGRAMME_ID } from '@insurance-claims/domain/health/applications';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
@@ -30,7 +30,11 @@ import { draftName, useHasDraft } from './drafts';
 import { ServiceSheet } from './ServiceSheet';
 import { firstAnswers, formSchema } from './values';
 
-const applicant = { personId: idField, consent: z.literal(true, 'health_consent_needed') };
+// A draft may name a family member who has since been removed. It must not go out as someone else's.
+const applicant = ({ people }) => ({
+	personId: choiceField(people.map(({ id }) => id)),
+	consent: z.literal(true, 'health_consent_needed'),
+});
 
 /** A consent ticked for one person does not carry over to another. */
 function choosePerson({ getValues, setValue }, id) {
@@ -47,7 +51,7 @@ function useApplicationForm(service, preset) {
 		note: '',
 		consent: false,
 	});
-	const form = useZodForm(formSchema(service, format.today()).extend(applicant), defaults);
+	const form = useZodForm(formSchema(service, format.today()).extend(applicant(service)), defaults);
 	const draft = useFormDraft(draftName(service.id), form);
 
 	// What the customer has just tapped, such as a hospital, wins over an older draft.
@@ -115,7 +119,10 @@ function FirstProblem({ form, service }) {
 	const { t, local } = useHealthText();
 	const { errors } = useFormState({ control: form.control });
 	const field = service.fields.find(({ name }) => errors.answers?.[name]);
-	const label = field ? local(field.label) : errors.consent && t('consent.title');
+	const label =
+		(errors.personId && t('person')) ||
+		(field && local(field.label)) ||
+		(errors.consent && t('consent.title'));
 	return label ? (
 		<Text variant="label" maxScale={1.3} className="text-center">
 			{t('form.firstProblem', { label })}
@@ -133,7 +140,7 @@ function ApplicationForm({ service, preset, replacesScreen, onClose }) {
 	const isProgramme = service.id === PROGRAMME_ID;
 
 	const submission = useSubmit(form, async (values) => {
-		const application = await apply.mutateAsync({ ...values, personId: person.id, serviceId: service.id });
+		const application = await apply.mutateAsync({ ...values, serviceId: service.id });
 		clearDraft();
 		onClose();
 		router[replacesScreen ? 'replace' : 'push'](applicationPath(application));

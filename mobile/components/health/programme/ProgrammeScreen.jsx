@@ -14,7 +14,7 @@ import { useOpenPath } from '@/hooks/useOpenPath';
 import { NearbyEntry } from '../nearby/NearbyEntry';
 import { programmePath, servicePath } from '../paths';
 import { PersonChips } from '../PersonChips';
-import { useHealthText } from '../useHealthText';
+import { familyName, useHealthText } from '../useHealthText';
 import { describeReading } from './metrics';
 import { GoalsSheet } from './ProgrammeSheets';
 import { ProgrammeView } from './ProgrammeView';
@@ -40,7 +40,9 @@ function Manage({ programme }) {
 	}
 
 	async function askToLeave() {
-		if (await confirm(t('programme.leaving', { returnObjects: true })))
+		const texts = t('programme.leaving', { returnObjects: true });
+		const name = familyName(programme.person);
+		if (await confirm(name ? { ...texts, title: t('programme.leavingFamily', { name }) } : texts))
 			await leave.mutateAsync().then(left, toast.error);
 	}
 

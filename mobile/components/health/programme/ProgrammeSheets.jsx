@@ -3,7 +3,7 @@ import { METRICS } from '@insurance-claims/domain/health/readings';
 import { useDeleteReading, useSaveGoals, useSaveReading } from '@/api/healthProgrammes';
 import { Button, confirm, Text, toast } from '@/components/ui';
 import { FormError, FormSheet, useZodForm } from '@/components/ui/forms';
-import { dotted, useHealthText } from '../useHealthText';
+import { dotted, familyName, useHealthText } from '../useHealthText';
 import { MeasureFields, typedMeasures } from './MeasureFields';
 import { hasMeasures } from './metrics';
 
@@ -50,7 +50,7 @@ export function CheckInSheet({ programme, reading, onClose }) {
 			remove.mutate(undefined, { onSuccess: onClose });
 	}
 
-	const title = dotted(person.relation !== 'self' && person.name, format.date(date, { weekday: true }));
+	const title = dotted(familyName(person), format.date(date, { weekday: true }));
 	return (
 		<FormSheet title={title} form={form} onSubmit={submit} onClose={onClose}>
 			<Text tone="muted">{t('checkIn.hint')}</Text>

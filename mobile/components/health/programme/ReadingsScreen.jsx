@@ -3,11 +3,11 @@ import { useLocalSearchParams } from 'expo-router';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useFindReading, useReadings } from '@/api/healthProgrammes';
+import { useFindReading, useProgrammes, useReadings } from '@/api/healthProgrammes';
 import { IconButton, Row, Screen, Spinner } from '@/components/ui';
 import { Calendar, FormError, Sheet } from '@/components/ui/forms';
 import { PagedList } from '@/components/ui/PagedList';
-import { useHealthText } from '../useHealthText';
+import { dotted, familyName, useHealthText } from '../useHealthText';
 import { describeReading } from './metrics';
 import { CheckInSheet } from './ProgrammeSheets';
 import { ProgrammeView } from './ProgrammeView';
@@ -34,13 +34,14 @@ export function ReadingsScreen() {
 	const { t, format } = text;
 	const { id } = useLocalSearchParams();
 	const readings = useReadings(id);
+	const person = useProgrammes().data?.find((programme) => programme.id === id)?.person;
 	const [sheet, setSheet] = useState({});
 	const add = { label: t('readings.add'), onPress: () => setSheet({ picking: true }) };
 	const edit = (reading) => setSheet({ reading });
 	const onClose = () => setSheet({});
 	return (
 		<Screen
-			title={t('readings.title')}
+			title={dotted(person && familyName(person), t('readings.title'))}
 			scroll={false}
 			actions={<IconButton needsServer icon={Plus} tone="link" {...add} />}
 		>

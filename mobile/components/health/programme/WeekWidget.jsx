@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { TrendChart } from '@/components/charts/TrendChart';
 import { Widget } from '@/components/ui';
 import { programmePath } from '../paths';
-import { dotted, useHealthText } from '../useHealthText';
+import { dotted, familyName, useHealthText } from '../useHealthText';
 import { chartOf, hasMeasures, readingOn } from './metrics';
 import { CheckInSheet } from './ProgrammeSheets';
 
@@ -22,7 +22,7 @@ export function WeekWidget({ programme }) {
 	return (
 		<>
 			<Widget
-				title={dotted(person.relation !== 'self' && person.name, t('programme.stepsThisWeek'))}
+				title={dotted(familyName(person), t('programme.stepsThisWeek'))}
 				aside={goals.steps === null ? undefined : t('goals.of', { value: format.number(goals.steps) })}
 				link={link}
 				className="py-3"

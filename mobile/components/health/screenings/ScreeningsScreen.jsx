@@ -40,7 +40,8 @@ function DoneMark({ person, screening }) {
 
 function PersonScreenings({ person }) {
 	const { t } = useHealthText();
-	const ruleOf = ({ fromAge, everyYears }) => t('screenings.rule', { age: fromAge, count: everyYears });
+	const ruleOf = ({ fromAge, everyYears }) =>
+		t(everyYears === 1 ? 'screenings.yearly' : 'screenings.rule', { age: fromAge, years: everyYears });
 	const thisYear = person.screenings.filter(({ status }) => status !== 'later');
 	const later = person.screenings.filter(({ status }) => status === 'later');
 	return (

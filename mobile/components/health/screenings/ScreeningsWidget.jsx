@@ -1,6 +1,6 @@
 import { useScreenings } from '@/api/health';
 import { QueryView, Skeleton, Widget } from '@/components/ui';
-import { useHealthText } from '../useHealthText';
+import { familyName, useHealthText } from '../useHealthText';
 import { ScreeningRow } from './ScreeningRow';
 
 const SHOWN = 3;
@@ -29,7 +29,7 @@ export function ScreeningsWidget() {
 							key={`${person.id}/${screening.id}`}
 							person={person}
 							screening={screening}
-							detail={person.relation !== 'self' && person.name}
+							detail={familyName(person)}
 						/>
 					))}
 				</Widget>
