@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { shiftDays } from '../../domain/dates.js';
 import { readHistory } from '../core/history.js';
+import { outcome } from '../testing/helpers.js';
 import { startTestServer } from '../testing/start.js';
 
 const server = await startTestServer();
@@ -25,7 +26,6 @@ const booking = {
 };
 const pathOf = ({ id }) => `/health-applications/${id}`;
 const eventsOf = ({ timeline }) => timeline.map(({ event }) => event);
-const refusal = ({ status, body }) => [status, body.code];
 const queued = async ({ id }) =>
 	(await care.ok.get('/health-applications')).items.find((item) => item.id === id);
 const notified = async ({ userId }) =>
@@ -58,7 +58,7 @@ test('the catalogue tells who may apply before they do, and the server holds to 
 		consent: true,
 		personId: child.id,
 	});
-	assert.deepEqual([...refusal(young), young.body.unmet], [422, 'not_eligible', child.unmet]);
+	assert.deepEqual([...outcome(young), young.body.unmet], [422, 'not_eligible', child.unmet]);
 	const uninsured = await (await server.addCustomer()).post('/health-applications', booking);
 	assert.deepEqual(uninsured.body.unmet, [{ code: 'needsContract' }]);
 });
@@ -71,13 +71,13 @@ test('a refused application names its cause and stores nothing, not even the con
 			...change,
 			answers: { ...booking.answers, ...answers },
 		});
-	assert.deepEqual(refusal(await send({ consent: false })), [422, 'consent_required']);
-	assert.deepEqual(refusal(await send({ serviceId: 'massage' })), [404, 'not_found']);
-	assert.deepEqual(refusal(await send({ personId: (await server.addCustomer()).self.id })), [
+	assert.deepEqual(outcome(await send({ consent: false })), [422, 'consent_required']);
+	assert.deepEqual(outcome(await send({ serviceId: 'massage' })), [404, 'not_found']);
+	assert.deepEqual(outcome(await send({ personId: (await server.addCustomer()).self.id })), [
 		404,
 		'not_found',
 	]);
-	assert.deepEqual(refusal(await send({}, { place: { hospital: { id: 'gone' } } })), [
+	assert.deepEqual(outcome(await send({}, { place: { hospital: { id: 'gone' } } })), [
 		422,
 		'hospital_unknown',
 	]);
@@ -93,7 +93,7 @@ test('a retried application is stored once, and a second open one is refused', a
 	const [first, retry] = await Promise.all([send('one'), send('one')]);
 	assert.deepEqual([first.status, retry.status, retry.body], [201, 201, first.body]);
 	const second = await send('two');
-	assert.deepEqual([...refusal(second), second.body.applicationId], [409, 'application_open', first.body.id]);
+	assert.deepEqual([...outcome(second), second.body.applicationId], [409, 'application_open', first.body.id]);
 	assert.equal((await customer.ok.get('/health-applications')).items.length, 1);
 	assert.equal(first.body.answers.mobile, customer.user.mobile);
 
@@ -105,11 +105,11 @@ test('a consultation goes through a question and its answer to a closing note, n
 	const customer = await server.addCustomer();
 	const application = await customer.ok.post('/health-applications', consultation);
 	const path = pathOf(application);
-	assert.deepEqual(refusal(await care.post(`${path}/complete`, { note: 'Too soon' })), [
+	assert.deepEqual(outcome(await care.post(`${path}/complete`, { note: 'Too soon' })), [
 		409,
 		'invalid_state',
 	]);
-	assert.deepEqual(refusal(await customer.post(`${path}/answer`, { text: 'Unasked' })), [409, 'no_question']);
+	assert.deepEqual(outcome(await customer.post(`${path}/answer`, { text: 'Unasked' })), [409, 'no_question']);
 
 	await care.ok.post(`${path}/ask`, { text: '드시는 약이 있나요?' });
 	assert.equal(await queued(application), undefined);
@@ -126,7 +126,7 @@ test('a consultation goes through a question and its answer to a closing note, n
 	assert.deepEqual(eventsOf(done), ['applied', 'question', 'answer', 'accepted', 'completed']);
 	assert.deepEqual([done.question, done.closingNote], [null, '내과 진료를 권해 드렸습니다.']);
 	assert.deepEqual(await notified(customer), ['applied', 'question', 'answered', 'accepted', 'completed']);
-	assert.deepEqual(refusal(await customer.post(`${path}/cancel`)), [409, 'invalid_state']);
+	assert.deepEqual(outcome(await customer.post(`${path}/cancel`)), [409, 'invalid_state']);
 });
 
 test('the answers reach the customer and care staff only, and no table or log holds them in the clear', async () => {
@@ -182,7 +182,7 @@ test('staff add a service with its own form and rule, and a change of form spare
 	const service = { ...model, eligibility: { sex: 'female' }, fields: [week] };
 	await care.ok.put('/health-services/maternity', service);
 	const body = { serviceId: 'maternity', consent: true, answers: { week: '12' } };
-	assert.deepEqual(refusal(await (await server.addCustomer()).post('/health-applications', body)), [
+	assert.deepEqual(outcome(await (await server.addCustomer()).post('/health-applications', body)), [
 		422,
 		'not_eligible',
 	]);
@@ -196,7 +196,7 @@ test('staff add a service with its own form and rule, and a change of form spare
 		[declined.state, declined.lines[0].label, declined.lines[0].value],
 		['declined', week.label, '12'],
 	);
-	assert.deepEqual(refusal(await customer.post('/health-applications', body)), [422, 'service_closed']);
+	assert.deepEqual(outcome(await customer.post('/health-applications', body)), [422, 'service_closed']);
 });
 
 test('a booking made on a Friday night is confirmed from the command line, with a calendar file and two reminders', async () => {
@@ -209,9 +209,9 @@ test('a booking made on a Friday night is confirmed from the command line, with 
 	const application = await demo.ok.post('/health-applications', booking);
 	const path = pathOf(application);
 	assert.equal(application.replyBy, '2027-01-13T09:00:00.000Z');
-	assert.deepEqual(refusal(await demo.get(`${path}/calendar`)), [409, 'no_appointment']);
-	assert.deepEqual(refusal(await care.post(`${path}/accept`)), [422, 'appointment_needed']);
-	assert.deepEqual(refusal(await care.post(`${path}/accept`, { startsAt: '2027-01-01T09:00:00Z' })), [
+	assert.deepEqual(outcome(await demo.get(`${path}/calendar`)), [409, 'no_appointment']);
+	assert.deepEqual(outcome(await care.post(`${path}/accept`)), [422, 'appointment_needed']);
+	assert.deepEqual(outcome(await care.post(`${path}/accept`, { startsAt: '2027-01-01T09:00:00Z' })), [
 		422,
 		'appointment_past',
 	]);
@@ -245,7 +245,7 @@ test('a family member is removed only once no booking or reading would be lost',
 	const customer = await server.signIn('senior');
 	const mother = { name: '박말순', birthDate: '1938-03-01', sex: 'female', relation: 'parent' };
 	const { id: personId } = await customer.ok.post('/persons', mother);
-	const remove = async () => refusal(await customer.delete(`/persons/${personId}`));
+	const remove = async () => outcome(await customer.delete(`/persons/${personId}`));
 	const date = shiftDays(server.ctx.today(), 7);
 	const apply = (body) => customer.ok.post('/health-applications', { ...body, personId });
 	const programme = await apply({ serviceId: 'digital-programme', consent: true });

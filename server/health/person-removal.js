@@ -1,6 +1,5 @@
 import { isOpen, PROGRAMME_ID } from '../../domain/health/applications.js';
 import { Refusal } from '../core/errors.js';
-import { eraseHistory } from '../core/history.js';
 import { linkTo } from './applications/records.js';
 
 const OBSTACLES = [
@@ -36,10 +35,8 @@ export async function removeFromHealthCare(tx, userId, personId) {
 		const held = applications.find(holds);
 		if (held) throw new Refusal(409, code, message, { applicationId: held.id });
 	}
-	await eraseHistory(
-		tx,
-		applications.map(({ id }) => id),
-	);
+	const ids = applications.map(({ id }) => id);
+	await tx.deleteFrom('stateHistory').where('subjectId', 'in', ids).execute();
 	await tx
 		.deleteFrom('notifications')
 		.where('userId', '=', userId)

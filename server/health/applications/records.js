@@ -10,9 +10,9 @@ import { notify } from '../../notifications/notify.js';
  * - `entries` are the timeline's questions, answers and changes
  * - `toRelease` are appointments that the customer gave up and the hospital has not been told of
  */
-export const readDetails = (ctx, row) => (row.details ? JSON.parse(ctx.vault.decrypt(row.details)) : null);
+export const readDetails = (ctx, row) => ctx.vault.openJson(row.details);
 
-export const sealDetails = (ctx, details) => ctx.vault.encrypt(JSON.stringify(details));
+export const sealDetails = (ctx, details) => ctx.vault.sealJson(details);
 
 export const withEntry = (ctx, details, entry) => ({
 	...details,

@@ -1,4 +1,5 @@
 import { nextReminder } from '../../../domain/health/applications.js';
+import { inBatches } from '../../core/batches.js';
 import { notify } from '../../notifications/notify.js';
 import { notificationOf } from './records.js';
 
@@ -25,6 +26,4 @@ async function remindBatch(ctx, tx) {
 	return due.length;
 }
 
-export async function sendReminders(ctx) {
-	while ((await ctx.transact((tx) => remindBatch(ctx, tx))) === BATCH);
-}
+export const sendReminders = (ctx) => inBatches(ctx, BATCH, (tx) => remindBatch(ctx, tx));

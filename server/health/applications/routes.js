@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { choiceField, idField, lineField, optional } from '../../../domain/fields.js';
+import { idField, lineField, optional } from '../../../domain/fields.js';
 import { noteField } from '../../../domain/health/application-schemas.js';
 import { applicationStates } from '../../../domain/health/applications.js';
 import { sendCalendarFile } from '../../core/downloads.js';
@@ -7,7 +7,7 @@ import { Refusal, notFound } from '../../core/errors.js';
 import { once } from '../../core/idempotency.js';
 import { pageQuery, readPage } from '../../core/paging.js';
 import { takeRate } from '../../core/rates.js';
-import { idParams } from '../../core/validation.js';
+import { idParams, languageQuery } from '../../core/validation.js';
 import { apply } from './apply.js';
 import { answer, cancel, change } from './customer-actions.js';
 import { findApplication, presentApplication, presentWithTimeline, selectApplications } from './records.js';
@@ -106,7 +106,7 @@ export function routes(app, ctx) {
 			schema: {
 				summary: 'The confirmed appointment as a calendar file',
 				params: idParams,
-				querystring: z.object({ language: choiceField(['ko', 'en']).default('ko') }),
+				querystring: languageQuery,
 			},
 		},
 		async ({ userId, params, query }, reply) => {

@@ -15,7 +15,7 @@ import { notFound } from '../../core/errors.js';
 import { once } from '../../core/idempotency.js';
 import { findOwned } from '../../core/ownership.js';
 import { pageQuery, wholeList } from '../../core/paging.js';
-import { idParams } from '../../core/validation.js';
+import { idParams, languageQuery } from '../../core/validation.js';
 import { toJson } from '../../db/json.js';
 import { announceChange } from '../../notifications/notify.js';
 import { outOfRange, parseRanged } from '../input.js';
@@ -176,7 +176,7 @@ export function routes(app, ctx) {
 			schema: {
 				summary: 'Every reading as a CSV file',
 				params: idParams,
-				querystring: z.object({ language: choiceField(['ko', 'en']).default('ko') }),
+				querystring: languageQuery,
 			},
 		},
 		async (request, reply) =>
