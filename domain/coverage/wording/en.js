@@ -1,18 +1,11 @@
 import { briefWon, exactWon } from '../../money.js';
+import { CATEGORY_NAMES } from './category-names.js';
 
 const won = (amount) => briefWon(amount, 'en');
 const plural = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
 const plusDebt = (debt) => (debt > 0 ? ` + ${won(debt)} debt` : '');
 
-const categories = {
-	death: 'Death',
-	cancer: 'Cancer',
-	hospital: 'Hospitalisation',
-	surgery: 'Surgery',
-	disability: 'Disability',
-	medical: 'Medical expense',
-	other: 'Other',
-};
+const categories = CATEGORY_NAMES.en;
 
 const withUnit = (amount, category) => (category === 'hospital' ? `${won(amount)} a day` : won(amount));
 

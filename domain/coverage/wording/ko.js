@@ -1,17 +1,10 @@
 import { briefWon, exactWon } from '../../money.js';
+import { CATEGORY_NAMES } from './category-names.js';
 
 const won = (amount) => briefWon(amount, 'ko');
 const plusDebt = (debt) => (debt > 0 ? ` + 부채 ${won(debt)}` : '');
 
-const categories = {
-	death: '사망',
-	cancer: '암',
-	hospital: '입원',
-	surgery: '수술',
-	disability: '후유장해',
-	medical: '실손의료비',
-	other: '기타',
-};
+const categories = CATEGORY_NAMES.ko;
 
 const withUnit = (amount, category) => (category === 'hospital' ? `하루 ${won(amount)}` : won(amount));
 

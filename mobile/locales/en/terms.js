@@ -1,3 +1,5 @@
+import { CATEGORY_NAMES } from '@insurance-claims/domain/coverage/wording/category-names';
+
 // Names of the values that Home and an area both show.
 export default {
 	contractStatus: {
@@ -8,15 +10,7 @@ export default {
 		pendingConfirmation: 'Awaiting confirmation',
 	},
 	cycle: { monthly: 'Monthly', quarterly: 'Quarterly', yearly: 'Yearly', single: 'Single payment' },
-	category: {
-		death: 'Death',
-		cancer: 'Cancer',
-		hospital: 'Hospitalisation',
-		surgery: 'Surgery',
-		disability: 'Disability',
-		medical: 'Medical expense',
-		other: 'Other',
-	},
+	category: CATEGORY_NAMES.en,
 	claimState: {
 		draft: 'Draft',
 		submitted: 'Submitted',

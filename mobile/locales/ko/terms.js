@@ -1,3 +1,5 @@
+import { CATEGORY_NAMES } from '@insurance-claims/domain/coverage/wording/category-names';
+
 export default {
 	contractStatus: {
 		active: '정상',
@@ -7,15 +9,7 @@ export default {
 		pendingConfirmation: '확인 대기',
 	},
 	cycle: { monthly: '월납', quarterly: '3개월납', yearly: '연납', single: '일시납' },
-	category: {
-		death: '사망',
-		cancer: '암',
-		hospital: '입원',
-		surgery: '수술',
-		disability: '후유장해',
-		medical: '실손의료비',
-		other: '기타',
-	},
+	category: CATEGORY_NAMES.ko,
 	claimState: {
 		draft: '작성 중',
 		submitted: '접수 완료',
