@@ -17,8 +17,6 @@ export const SCOPES = ['any', 'illness', 'accident', 'narrow'];
 
 export const POLICY_STATUSES = ['active', 'paidUp', 'lapsed', 'matured', 'terminated', 'pendingConfirmation'];
 
-export const isInForce = (status) => status === 'active' || status === 'paidUp';
-
 /** `enough`, `short` or `none`. A target of 0 is met by no cover at all. */
 export function standing({ held, gap }) {
 	if (gap === 0) return 'enough';

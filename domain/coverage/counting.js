@@ -1,4 +1,4 @@
-import { isInForce } from './categories.js';
+import { isInForce } from '../contracts/states.js';
 import { policyKey, UNASSIGNED } from './policies.js';
 import { classify } from './riders/classify.js';
 import { plainName } from './riders/parts.js';
@@ -23,7 +23,7 @@ const SAYS_RENEWABLE = /(?:^|[^비])갱신/;
 function whyNotLive(line, status, { person, asOf }) {
 	const insured = line.insured ?? person.id;
 	if (insured !== person.id) return insured === UNASSIGNED ? 'unassigned' : 'otherPerson';
-	if (!isInForce(status)) return status;
+	if (!isInForce({ status })) return status;
 	if (line.endDate && line.endDate < asOf) return 'expired';
 	if (line.startDate && line.startDate > asOf) return 'notStarted';
 	return null;

@@ -1,4 +1,4 @@
-import { isInForce } from './categories.js';
+import { isInForce } from '../contracts/states.js';
 
 /** What `insured` holds while the customer has not said whose name is on the policy. */
 export const UNASSIGNED = 'unassigned';
@@ -12,7 +12,7 @@ export const policyKey = ({ insurer, policyNumber }) => `${squash(insurer)}/${sq
 
 // Of two copies we trust our own books, then the later fetch, then the one that promises less.
 const trustIn = (policy) =>
-	`${policy.source === 'own' ? 1 : 0}|${policy.fetchedAt ?? '0'}|${isInForce(policy.status) ? 0 : 1}|${policy.status}`;
+	`${policy.source === 'own' ? 1 : 0}|${policy.fetchedAt ?? '0'}|${isInForce(policy) ? 0 : 1}|${policy.status}`;
 
 /**
  * Each policy once. `copies` holds the deliveries that are trusted most; their lines are read together.

@@ -85,6 +85,7 @@ export async function book(
 			preferredAt: new Date(preferredAt),
 			status: 'requested',
 			generalTopics: toJson(topics.filter(isGeneralTopic)),
+			// Customers write about their health and money here.
 			question: ctx.vault.sealText(question),
 			createdAt: ctx.now(),
 		})
