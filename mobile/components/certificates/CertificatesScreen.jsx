@@ -11,6 +11,7 @@ import { Badge, Card, IconButton, QueryView, Row, Screen, Skeleton, Text } from 
 import { PagedList } from '@/components/ui/PagedList';
 import { shareFile, viewPdf } from '@/device/files';
 import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/lib/dotted';
 import { openCertificate } from './certificateFile';
 import { CertificateSheet } from './CertificateSheet';
 
@@ -30,7 +31,7 @@ function CertificateRow({ certificate, contracts }) {
 	return (
 		<Row
 			title={title}
-			subtitle={details.filter(Boolean).join(' · ')}
+			subtitle={dotted(...details)}
 			needsServer
 			disabled={file.isPending}
 			onPress={() => file.mutate(viewPdf)}

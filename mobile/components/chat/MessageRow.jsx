@@ -7,6 +7,7 @@ import { Button, Divider, Icon, Text } from '@/components/ui';
 import { useErrorText } from '@/hooks/useErrorText';
 import { useFormat } from '@/hooks/useFormat';
 import { cn } from '@/lib/cn';
+import { dotted } from '@/lib/dotted';
 import { MessageContent } from './MessageContent';
 import { dropMessage, resendMessage } from './outbox';
 
@@ -73,7 +74,7 @@ export function MessageRow({ row, onOpenPhoto }) {
 					<View className="flex-row items-center gap-1 pb-1">
 						{isOwn && <Icon as={MARK_ICONS[mark]} tone={tone} size={14} />}
 						<Text variant="caption" tone={tone}>
-							{footnote.filter(Boolean).join(' · ')}
+							{dotted(...footnote)}
 						</Text>
 					</View>
 				)}

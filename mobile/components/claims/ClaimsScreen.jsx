@@ -6,6 +6,7 @@ import { Button, Row, Screen, Text } from '@/components/ui';
 import { PagedList } from '@/components/ui/PagedList';
 import { useClaimDrafts } from '@/hooks/useClaimDrafts';
 import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/lib/dotted';
 import { AsOf } from './AsOf';
 import { DraftList } from './DraftList';
 import { StateBadge } from './StateBadge';
@@ -40,9 +41,10 @@ export function ClaimsScreen() {
 					<Row
 						href={`/claims/${claim.id}`}
 						title={line(claim, ['incidentType', 'insuredId'])}
-						subtitle={[format.fullDate(claim.incidentDate), claim.paidAmount && format.won(claim.paidAmount)]
-							.filter(Boolean)
-							.join(' · ')}
+						subtitle={dotted(
+							format.fullDate(claim.incidentDate),
+							claim.paidAmount && format.won(claim.paidAmount),
+						)}
 						trailing={<StateBadge state={claim.state} />}
 						chevron
 					/>

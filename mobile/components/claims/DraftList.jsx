@@ -2,6 +2,7 @@ import FilePen from 'lucide-react-native/icons/file-pen';
 import { useTranslation } from 'react-i18next';
 import { Row, Text, Widget } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/lib/dotted';
 import { useClaimText } from './useClaimText';
 
 export function DraftList({ drafts }) {
@@ -17,9 +18,7 @@ export function DraftList({ drafts }) {
 					icon={FilePen}
 					href={`/claims/drafts/${draft.id}`}
 					title={line(draft, ['incidentType', 'incidentDate']) || t('drafts.untitled')}
-					subtitle={[t('drafts.step', { step: draft.step }), text(draft, 'contractId')]
-						.filter(Boolean)
-						.join(' · ')}
+					subtitle={dotted(t('drafts.step', { step: draft.step }), text(draft, 'contractId'))}
 				>
 					{draft.unsent || draft.deletesOn ? (
 						<Text variant="label" tone="warning">

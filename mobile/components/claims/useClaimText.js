@@ -3,6 +3,7 @@ import { useBankAccounts } from '@/api/bankAccounts';
 import { useContracts } from '@/api/contracts';
 import { accountLabel } from '@/components/contracts/accountLabel';
 import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/lib/dotted';
 
 const byId = (items, id) => items.find((item) => item.id === id);
 
@@ -29,10 +30,6 @@ export function useClaimText() {
 
 	const text = (claim, field) =>
 		claim[field] ? (wording[field] ? wording[field](claim[field], claim) : claim[field]) : null;
-	const line = (claim, fields) =>
-		fields
-			.map((field) => text(claim, field))
-			.filter(Boolean)
-			.join(' · ');
+	const line = (claim, fields) => dotted(...fields.map((field) => text(claim, field)));
 	return { text, line };
 }

@@ -7,6 +7,7 @@ import { useContract } from '@/api/contracts';
 import { AsOf } from '@/components/claims/AsOf';
 import { Banner, Fact, QueryView, Row, Screen, Text, Widget } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/lib/dotted';
 import { debitLabel } from './accountLabel';
 import { ContractActions } from './ContractActions';
 import { BlockNotice, StatusBadge } from './ContractStatus';
@@ -39,7 +40,7 @@ function Coverages({ contract: { coverages, insured } }) {
 			line.renewable && t('renewable'),
 			line.endDate && t('until', { date: line.endDate }),
 		];
-		return notes.filter(Boolean).join(' · ');
+		return dotted(...notes);
 	}
 	return (
 		<Widget title={t('coverages')} aside={t('sumInsured')}>

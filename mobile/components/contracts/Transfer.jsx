@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Badge, Button, Card, EmptyState, Fact, Row, Text } from '@/components/ui';
 import { Sheet } from '@/components/ui/forms';
 import { useFormat } from '@/hooks/useFormat';
+import { dotted } from '@/lib/dotted';
 import { accountLabel } from './accountLabel';
 
 const LOOKS = {
@@ -19,7 +20,7 @@ export function TransferRow({ transfer, title, note }) {
 	const { t } = useTranslation('contracts');
 	const format = useFormat();
 	const { state, reason, amount, createdAt } = transfer;
-	const when = [format.date(createdAt), note].filter(Boolean).join(' · ');
+	const when = dotted(format.date(createdAt), note);
 	const details = [when, accountLabel(transfer, format.language)];
 	return (
 		<Row title={title} subtitle={details.filter(Boolean).join('\n')} trailing={format.won(amount)}>

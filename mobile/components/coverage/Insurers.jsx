@@ -5,6 +5,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { useIsRefreshing } from '@/api/coverage';
 import { Button, IconButton, Row, Spinner, Widget } from '@/components/ui';
+import { dotted } from '@/lib/dotted';
 import { ConsentSheet } from './Consent';
 import { useRefreshInsurers } from './useRefreshInsurers';
 import { useWords } from './useWords';
@@ -56,7 +57,7 @@ function InsurerRow({ insurer, refreshing, onRetry, onRenew }) {
 		<Row
 			{...LOOKS[state]}
 			title={name}
-			subtitle={notes.filter(Boolean).join(' · ')}
+			subtitle={dotted(...notes)}
 			trailing={state === 'fetching' && <Spinner aria-hidden />}
 		>
 			{canAct && (

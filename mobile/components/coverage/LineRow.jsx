@@ -1,6 +1,7 @@
 import { UNREAD_REASONS } from '@insurance-claims/domain/coverage/counting';
 import { describeAmount } from '@insurance-claims/domain/coverage/wording';
 import { Badge, Row, Text } from '@/components/ui';
+import { dotted } from '@/lib/dotted';
 import { useWords } from './useWords';
 
 /** A rider and its amount. `notes` go under its name; by default, its insurer and why it is left out. */
@@ -10,7 +11,7 @@ export function LineRow({ line, notes, amount, strong = line.counted, ...row }) 
 	return (
 		<Row
 			title={line.name}
-			subtitle={(notes ?? [line.insurer, words.reasons[line.reason]]).filter(Boolean).join(' · ')}
+			subtitle={dotted(...(notes ?? [line.insurer, words.reasons[line.reason]]))}
 			trailing={
 				<Text variant={strong ? 'heading' : 'label'} tone={strong ? 'default' : 'muted'}>
 					{amount ?? describeAmount(line, language)}

@@ -5,6 +5,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useHousehold } from '@/api/coverage';
 import { Badge, Button, ChipGroup, EmptyState, QueryView, Row, Screen, Text, Widget } from '@/components/ui';
+import { dotted } from '@/lib/dotted';
 import { ConsentInvitation, ConsentRecord } from './Consent';
 import { UnknownNames } from './InsuredNames';
 import { InsurerList, RefreshButton } from './Insurers';
@@ -24,9 +25,7 @@ function PolicyRow({ policy, note }) {
 	return (
 		<Row
 			title={policy.productName}
-			subtitle={[note, premium, t('policies.riders', { count: policy.coverages.length })]
-				.filter(Boolean)
-				.join(' · ')}
+			subtitle={dotted(note, premium, t('policies.riders', { count: policy.coverages.length }))}
 			trailing={<Badge tone={POLICY_TONES[policy.status]} label={words.statuses[policy.status]} />}
 			href={`/coverage/policies/${policy.id}`}
 			chevron

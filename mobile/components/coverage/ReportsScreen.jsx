@@ -5,6 +5,7 @@ import { useDiagnoses } from '@/api/diagnoses';
 import { Row, Screen, Segments } from '@/components/ui';
 import { PagedList } from '@/components/ui/PagedList';
 import { STANDING_TONES } from '@/constants/tones';
+import { dotted } from '@/lib/dotted';
 import { useWords } from './useWords';
 
 export function ReportsScreen() {
@@ -24,9 +25,7 @@ export function ReportsScreen() {
 					<Row
 						className="py-2.5"
 						title={describeVerdict(perCategory, language)}
-						subtitle={[personName, format.dateTime(createdAt), ownOnly && words.ownOnly]
-							.filter(Boolean)
-							.join(' · ')}
+						subtitle={dotted(personName, format.dateTime(createdAt), ownOnly && words.ownOnly)}
 						href={`/reports/${id}`}
 					>
 						<Segments tones={perCategory.map((row) => STANDING_TONES[standing(row)])} />
