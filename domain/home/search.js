@@ -1,4 +1,4 @@
-import { convertQwertyToHangul, disassemble, getChoseong } from 'es-hangul';
+import { convertQwertyToAlphabet, disassemble, getChoseong } from 'es-hangul';
 import { tidyText } from '../typed-input.js';
 import { SERVICES } from './services.js';
 
@@ -78,5 +78,6 @@ export function searchServices(text) {
 	const query = fold(text.slice(0, MAX_QUERY_LENGTH));
 	const found = find(query);
 	// Korean typed with the keyboard left in English: eocnf is 대출.
-	return found.length === 0 && /^[a-z ]{4,}$/i.test(query) ? find(convertQwertyToHangul(query)) : found;
+	// It stays as letters, since joining them into syllables throws for some English words.
+	return found.length === 0 && /^[a-z ]{4,}$/i.test(query) ? find(convertQwertyToAlphabet(query)) : found;
 }

@@ -14,6 +14,9 @@ const BEST_MATCHES = {
 	sentences: {
 		'병원비 받고 싶어요': 'claims',
 		이사했어요: 'profile',
+		수술했어요: 'claims',
+		'보험료 언제 나가요': 'premium',
+		'해약환급금 알려 줘': 'chat',
 		'I want to borrow money': 'loan',
 		'forgot my password': 'security',
 	},
@@ -48,6 +51,10 @@ test('a result names the everyday word that matched, but not its own name', () =
 
 test('blank text, symbols and the middle of an English word find nothing', () => {
 	for (const query of ['', '   ', '.*', '(', 'orrow', '피자']) assert.deepEqual(idsFor(query), [], query);
+});
+
+test('an English word whose keys make no Korean syllable finds nothing, and does not throw', () => {
+	assert.deepEqual(idsFor('hospitel'), []);
 });
 
 test('any text gives a list without repeats', () => {

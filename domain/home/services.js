@@ -16,7 +16,7 @@ export const SERVICES = [
 		name: both('File a claim', '보험금 청구'),
 		tile: both('Claim', '보험금 청구'),
 		words:
-			'병원비,치료비,약값,수술비,입원비,진료비,영수증,실비,실손,사고,다쳤어요,재청구,hospital bill,medical bill,receipt,refund,reimburse,accident,injury,surgery,payout',
+			'병원비,치료비,약값,수술비,입원비,진료비,영수증,실비,실손,사고,다쳤어요,수술,입원,재청구,hospital bill,medical bill,receipt,refund,reimburse,accident,injury,surgery,payout',
 	},
 	{
 		id: 'claimList',
@@ -37,8 +37,8 @@ export const SERVICES = [
 		id: 'allPolicies',
 		group: 'coverage',
 		path: '/coverage/policies',
-		name: both('Policies at all insurers', '보험 모아 보기'),
-		words: '타사 보험,다른 보험사,마이데이터,other insurers,mydata',
+		name: both('All policies', '전체 보험'),
+		words: '보험 모아 보기,타사 보험,다른 보험사,마이데이터,other insurers,mydata',
 	},
 	{
 		id: 'estimate',
@@ -51,8 +51,8 @@ export const SERVICES = [
 		id: 'reports',
 		group: 'coverage',
 		path: '/reports',
-		name: both('Diagnosis reports', '진단 리포트'),
-		words: '진단 결과,보고서,비교,past results,compare',
+		name: both('Diagnosis reports', '진단 보고서'),
+		words: '진단 결과,리포트,비교,past results,compare',
 	},
 	{
 		id: 'consultations',
@@ -87,7 +87,7 @@ export const SERVICES = [
 		id: 'hospitalBooking',
 		group: 'health',
 		path: '/health/services/hospital-booking',
-		name: both('Hospital booking help', '병원 예약 도움'),
+		name: both('Hospital booking help', '병원 예약 대행'),
 		words: '진료 예약,대학병원,병원 찾기,appointment,clinic,specialist',
 	},
 	{
@@ -101,8 +101,8 @@ export const SERVICES = [
 		id: 'screenings',
 		group: 'health',
 		path: '/health/screenings',
-		name: both('Screenings', '건강검진'),
-		words: '국가 검진,암 검진,내시경,check-up,cancer screening',
+		name: both('National screenings', '국가건강검진'),
+		words: '건강검진,국가 검진,암 검진,내시경,check-up,cancer screening',
 	},
 	{
 		id: 'healthApplications',
@@ -141,7 +141,7 @@ export const SERVICES = [
 		path: '/premiums',
 		name: both('Pay premiums', '보험료 납입'),
 		tile: both('Pay', '보험료 납입'),
-		words: '납부,미납,연체,밀린 보험료,결제,돈 내기,overdue,unpaid,arrears,instalment,late',
+		words: '보험료,납부,미납,연체,밀린 보험료,결제,돈 내기,overdue,unpaid,arrears,instalment,late',
 	},
 	{
 		id: 'paymentChange',
@@ -172,7 +172,8 @@ export const SERVICES = [
 		path: '/chat',
 		name: both('Chat with us', '채팅 상담'),
 		tile: both('Chat', '채팅 상담'),
-		words: '문의,고객센터,상담원,질문,도움,해지,부활,help,question,support,contact,message,cancel,complaint',
+		words:
+			'문의,고객센터,상담원,질문,도움,해지,해약,환급금,부활,help,question,support,contact,message,cancel,complaint',
 	},
 	{
 		id: 'profile',
