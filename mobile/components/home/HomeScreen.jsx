@@ -6,6 +6,7 @@ import { useFocusEffect } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { refreshHomeIfStale, useHome } from '@/api/home';
 import { IconButton, QueryView, Screen, Skeleton } from '@/components/ui';
+import { useTheme } from '@/hooks/useTheme';
 import { HomeContent } from './HomeContent';
 
 function partOfDay(time) {
@@ -17,11 +18,13 @@ export function HomeScreen() {
 	const { t } = useTranslation('home');
 	const home = useHome();
 	const { asOf, unreadCount = 0 } = home.data ?? {};
+	// At large text, a longer greeting would wrap beside the three buttons.
+	const greeting = useTheme().isLarge ? 'short' : asOf && partOfDay(seoulTime(asOf));
 	useFocusEffect(refreshHomeIfStale);
 
 	return (
 		<Screen
-			title={asOf ? t(`greeting.${partOfDay(seoulTime(asOf))}`) : t('common:tabs.index')}
+			title={greeting ? t(`greeting.${greeting}`) : t('common:tabs.index')}
 			back={false}
 			onRefresh={home.refetch}
 			actions={

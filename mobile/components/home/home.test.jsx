@@ -42,6 +42,7 @@ test('acceptance check 8: large text enlarges Home, lists its menus in one colum
 
 	expect(await within(screen.getByLabelText('Pinned menus')).findByText('Policy loan')).toBeOnTheScreen();
 	expect(screen.queryByText('Loan')).toBeNull();
+	expect(screen.getByText('Hello')).toBeOnTheScreen();
 	expect(fontSizeOf('No contracts yet')).toBeCloseTo(before * 1.3);
 	await waitFor(async () => expect((await savedFor(loginId)).largeText).toBe(true));
 });

@@ -42,14 +42,17 @@ export function NeedRow({ need: { kind, link, params }, action }) {
 		title: title?.[format.language],
 		channel: channel && t(`terms:channel.${channel}`),
 	};
+	const detail = t(`needs.${kind}.detail`, { ...values, context: (dueDate ?? incidentDate) && 'dated' });
+	// Large text needs the chevron's room, and a line for each fact, or numbers and dates break in the middle.
+	const layout = isLarge && { subtitle: detail.replace(' · ', '\n'), chevron: false, className: 'py-2.5' };
 	return (
 		<Row
 			{...LOOKS[kind]}
 			title={t(`needs.${kind}.title`, values)}
-			subtitle={t(`needs.${kind}.detail`, { ...values, context: (dueDate ?? incidentDate) && 'dated' })}
-			className={isLarge ? 'py-2.5' : undefined}
+			subtitle={detail}
 			href={link}
 			action={action}
+			{...layout}
 		/>
 	);
 }

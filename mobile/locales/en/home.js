@@ -1,5 +1,5 @@
 export default {
-	greeting: { morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
+	greeting: { short: 'Hello', morning: 'Good morning', afternoon: 'Good afternoon', evening: 'Good evening' },
 	welcome: '{{name}}',
 	inboxUnread: 'Notifications, {{count}} unread',
 	askInChat: 'Ask us in chat',

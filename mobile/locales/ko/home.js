@@ -1,5 +1,10 @@
 export default {
-	greeting: { morning: '좋은 아침입니다', afternoon: '안녕하세요', evening: '편안한 저녁입니다' },
+	greeting: {
+		short: '안녕하세요',
+		morning: '좋은 아침입니다',
+		afternoon: '안녕하세요',
+		evening: '편안한 저녁입니다',
+	},
 	welcome: '{{name}} 고객님',
 	inboxUnread: '알림함, 읽지 않은 알림 {{count}}건',
 	askInChat: '채팅으로 문의하기',
@@ -31,7 +36,7 @@ export default {
 			detail_dated: '접수번호 {{claimNumber}} · {{dueDate, date}}까지',
 		},
 		premiumOverdue: {
-			title_other: '미납 보험료가 {{count}}회분 있습니다',
+			title_other: '보험료 {{count}}회분이 미납되었습니다',
 			detail: '{{amount}} · {{productName}}',
 		},
 		staffQuestion: { title: '담당자 질문에 답해 주세요', detail: '{{title}}' },
