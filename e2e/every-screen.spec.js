@@ -5,6 +5,11 @@ import { findClippedText } from './checks.js';
 import { expect, SMALL_PHONE, test } from './fixtures.js';
 
 const SIGNED_OUT_PATHS = ['/login', '/sign-up', '/reset-password'];
+// Between them, these cover both languages and both themes.
+const LOOKS = [
+	{ language: 'en', theme: 'dark' },
+	{ language: 'ko', theme: 'light' },
+];
 // axe judges contrast only where it can see, so it gets a window tall enough for a whole screen.
 const TALL = { ...SMALL_PHONE, height: 2400 };
 const DEAD_END = /Page not found|We could not load|Something went wrong|찾을 수 없|불러오지 못|문제가 발생/;
@@ -60,12 +65,27 @@ async function unvisitedRoutes(paths) {
 }
 
 /** A browser has no system font scale, so react-native-web's constant becomes a variable, read at each resize. */
-const fakeSystemFontScale = (page) =>
-	page.route('**/entry-*.js', async (route) => {
-		const code = await (await route.fetch()).text();
-		const body = code.replaceAll('fontScale:1,', 'fontScale:window.systemFontScale??1,');
+function fakeSystemFontScale(page) {
+	let body;
+	return page.route('**/entry-*.js', async (route) => {
+		body ??= (await (await route.fetch()).text()).replaceAll(
+			'fontScale:1,',
+			'fontScale:window.systemFontScale??1,',
+		);
 		await route.fulfill({ contentType: 'text/javascript; charset=utf-8', body });
 	});
+}
+
+/** Changes the device's language and theme under the open screen, which costs far less than loading it again. */
+async function changeLook(page, { language, theme }) {
+	await page.emulateMedia({ colorScheme: theme });
+	await expect(page.locator('html')).toHaveCSS('color-scheme', theme);
+	await page.evaluate((value) => {
+		Object.defineProperty(navigator, 'language', { value, configurable: true });
+		window.dispatchEvent(new Event('languagechange'));
+	}, language);
+	await expect(page.locator('html')).toHaveAttribute('lang', language);
+}
 
 /** Buttons that no amount of scrolling brings under a finger. */
 const findUnreachable = (page) =>
@@ -84,45 +104,48 @@ async function checkScreen({ app, page }, path) {
 	await page.setViewportSize(TALL);
 	await app.open(path);
 	expect.soft(page.url(), `${path} stays open`).toContain(path);
-	await app.check();
-	expect.soft(await app.screen.innerText(), `${path} works`).not.toMatch(DEAD_END);
+	for (const look of LOOKS) {
+		await changeLook(page, look);
+		await test.step(`${path} (${Object.values(look)})`, app.check);
+		expect.soft(await app.screen.innerText(), `${path} works`).not.toMatch(DEAD_END);
+	}
 
 	await page.evaluate(() => (window.systemFontScale = 2));
 	await page.setViewportSize(SMALL_PHONE);
 	// A title at large text is 23.4 px, so this waits for the new scale.
 	await expect(app.screen.getByRole('heading', { level: 1 }).first()).not.toHaveCSS('font-size', '23.4px');
-	expect.soft(await findClippedText(page), `clipped at double size on ${path}`).toEqual([]);
-	expect.soft(await findUnreachable(page), `out of reach at double size on ${path}`).toEqual([]);
+	for (const look of LOOKS.toReversed()) {
+		await changeLook(page, look);
+		const where = `at double size on ${path} (${look.language})`;
+		expect.soft(await findClippedText(page), `clipped ${where}`).toEqual([]);
+		expect.soft(await findUnreachable(page), `out of reach ${where}`).toEqual([]);
+	}
 }
 
-// Between them, the two runs cover both themes and both languages.
-for (const display of [
-	{ language: 'en', theme: 'dark' },
-	{ language: 'ko', theme: 'light' },
-]) {
-	test(`field case 7: every screen works, passes axe and fits 320 wide at large text (${Object.values(display)})`, async ({
-		app,
-		page,
-		server,
-	}) => {
-		test.setTimeout(600_000);
+const TITLE = 'field case 7: every screen works, passes axe and fits 320 wide at large text';
+
+test.describe.configure({ timeout: 600_000 });
+test.beforeEach(async ({ app, page }) => {
+	await fakeSystemFontScale(page);
+	await app.open('/login', { language: 'system', theme: 'system', largeText: true });
+});
+
+test(`${TITLE} (before Home)`, async ({ app, page }) => {
+	for (const path of SIGNED_OUT_PATHS) await checkScreen({ app, page }, path);
+	await app.open('/', { as: 'new' });
+	await checkScreen({ app, page }, '/verify');
+});
+
+// In two halves, one for each worker.
+for (const half of [0, 1]) {
+	test(`${TITLE} (signed in, ${half + 1} of 2)`, async ({ app, page, server }) => {
 		const paths = signedInPaths(await makeDemoBusy(server));
 		expect(
 			await unvisitedRoutes([...paths, ...SIGNED_OUT_PATHS, '/verify']),
 			'screens to add to this test',
 		).toEqual([]);
-		await fakeSystemFontScale(page);
 
-		await app.open('/login', { ...display, largeText: true });
-		for (const path of SIGNED_OUT_PATHS) await checkScreen({ app, page }, path);
 		await app.open('/', { as: 'demo' });
-		for (const path of paths) await checkScreen({ app, page }, path);
-
-		await page.context().clearCookies();
-		await page.evaluate(() =>
-			Object.keys(localStorage).forEach((key) => key === 'v1/device' || localStorage.removeItem(key)),
-		);
-		await app.open('/', { as: 'new' });
-		await checkScreen({ app, page }, '/verify');
+		for (const path of paths.filter((_, index) => index % 2 === half)) await checkScreen({ app, page }, path);
 	});
 }

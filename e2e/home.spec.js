@@ -1,19 +1,27 @@
 import { filedClaim } from '../server/claims/fixtures.js';
 import { expect, test } from './fixtures.js';
 
+test.use({ hasTouch: true });
+
 const tiles = (page) => page.getByRole('group', { name: 'Pinned menus' }).getByRole('button');
 const columnCount = (page) =>
 	tiles(page).evaluateAll((all) => new Set(all.map((tile) => tile.getBoundingClientRect().left)).size);
 const savedPins = async (customer) => (await customer.ok.get('/me/preferences')).pinnedMenus;
 
+async function handleOf(page, id) {
+	const { x, y, width, height } = await page.getByTestId(`drag-${id}`).boundingBox();
+	return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** By touch, since only a finger could scroll the screen instead. Playwright itself can only tap. */
 async function dragOnto(page, id, targetId) {
-	const [from, to] = await Promise.all(
-		[id, targetId].map((one) => page.getByTestId(`drag-${one}`).boundingBox()),
-	);
-	await page.mouse.move(from.x + from.width / 2, from.y + from.height / 2);
-	await page.mouse.down();
-	await page.mouse.move(to.x + to.width / 2, to.y + to.height / 2, { steps: 12 });
-	await page.mouse.up();
+	const [from, to] = [await handleOf(page, id), await handleOf(page, targetId)];
+	const browser = await page.context().newCDPSession(page);
+	const touch = (type, ...touchPoints) => browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+	await touch('touchStart', from);
+	for (let step = 1; step <= 12; step++)
+		await touch('touchMove', { x: from.x, y: from.y + ((to.y - from.y) * step) / 12 });
+	await touch('touchEnd');
 }
 
 test('acceptance check 1: "Find my insurance" brings in a contract, then offers other insurers', async ({
