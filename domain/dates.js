@@ -1,3 +1,8 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+
 // A calendar date is a YYYY-MM-DD string, so two of them compare with < and >.
 // Korea keeps one offset all year, which lets these run without time-zone data on any engine.
 export const MINUTE_MS = 60_000;
@@ -6,7 +11,10 @@ export const DAY_MS = 24 * HOUR_MS;
 const SEOUL_OFFSET_MS = 9 * HOUR_MS;
 
 const seoulIso = (instant) => new Date(new Date(instant).getTime() + SEOUL_OFFSET_MS).toISOString();
-const utcDate = (milliseconds) => new Date(milliseconds).toISOString().slice(0, 10);
+
+// date-fns counts in the device's own zone, where noon is clear of any change of clocks.
+const atNoon = (date) => new Date(`${date}T12:00:00`);
+const toDate = (noon) => formatISO(noon, { representation: 'date' });
 
 /** The calendar date in Korea at an instant (a Date, ISO string or milliseconds). */
 export const seoulDate = (instant) => seoulIso(instant).slice(0, 10);
@@ -17,17 +25,13 @@ export const seoulTime = (instant) => seoulIso(instant).slice(11, 16);
 /** The instant at which a Korean clock shows this date and HH:mm. */
 export const seoulInstant = (date, time = '00:00') => new Date(`${date}T${time}:00+09:00`);
 
-export const shiftDays = (date, days) => utcDate(Date.parse(date) + days * DAY_MS);
+export const shiftDays = (date, days) => toDate(addDays(atNoon(date), days));
 
 /** Keeps the day of the month, or takes the last day of a shorter month. */
-export function shiftMonths(date, months) {
-	const [year, month, day] = date.split('-').map(Number);
-	const lastDay = new Date(Date.UTC(year, month + months, 0)).getUTCDate();
-	return utcDate(Date.UTC(year, month - 1 + months, Math.min(day, lastDay)));
-}
+export const shiftMonths = (date, months) => toDate(addMonths(atNoon(date), months));
 
 /** Negative when `to` is earlier. */
-export const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+export const daysBetween = (from, to) => differenceInCalendarDays(atNoon(to), atNoon(from));
 
 /** 0 is Sunday. */
 export const weekday = (date) => new Date(date).getUTCDay();
@@ -40,5 +44,5 @@ export function ageOn(birthDate, date) {
 
 export function isCalendarDate(text) {
 	const milliseconds = /^\d{4}-\d{2}-\d{2}$/.test(text) ? Date.parse(text) : NaN;
-	return !Number.isNaN(milliseconds) && utcDate(milliseconds) === text;
+	return !Number.isNaN(milliseconds) && new Date(milliseconds).toISOString().startsWith(text);
 }
