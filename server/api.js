@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { constants } from 'node:zlib';
 import compress from '@fastify/compress';
 import cookie from '@fastify/cookie';
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
-import Fastify from 'fastify';
+import Fastify, { LogController } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { guardCustomerRoutes, guardStaffRoutes } from './core/access.js';
 import { replyWithError } from './core/error-replies.js';
 import { describeError } from './core/errors.js';
@@ -17,6 +17,16 @@ import { serveWebApp } from './core/web-app.js';
 import { VERSION, WEB_FOLDER } from './package-info.js';
 
 const bearer = { type: 'http', scheme: 'bearer' };
+
+/** One line for each request, once it is answered. */
+class RequestLog extends LogController {
+	incomingRequest() {}
+
+	requestCompleted(error, request, reply) {
+		const line = { req: request, res: reply, err: error ?? undefined, responseTime: reply.elapsedTime };
+		reply.log[error ? 'error' : 'info'](line, 'request completed');
+	}
+}
 
 export function createApp(settings, logStream) {
 	return Fastify({
@@ -35,6 +45,7 @@ export function createApp(settings, logStream) {
 				},
 			},
 		},
+		logController: new RequestLog(),
 		genReqId: (request) => /^[\w-]{8,64}$/.exec(request.headers['x-request-id'] ?? '')?.[0] ?? randomUUID(),
 		trustProxy: settings.TRUSTED_PROXIES ?? false,
 		requestTimeout: 600_000,
@@ -55,7 +66,8 @@ export async function mountRoutes(app, ctx) {
 		body ? parseJson(request, body, done) : done(null, undefined),
 	);
 
-	await app.register(helmet, {
+	// Made once here: Fastify's own plugin makes it anew for every request.
+	const setSecurityHeaders = helmet({
 		contentSecurityPolicy: {
 			directives: {
 				imgSrc: ["'self'", 'data:', 'blob:'],
@@ -64,6 +76,7 @@ export async function mountRoutes(app, ctx) {
 			},
 		},
 	});
+	app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, done));
 	await app.register(cookie);
 	await app.register(multipart);
 	await app.register(swagger, {

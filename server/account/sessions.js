@@ -1,5 +1,4 @@
 import { timingSafeEqual } from 'node:crypto';
-import { sql } from 'kysely';
 import { FRESH_PASSWORD_MS, IDLE_LIMIT_MS, SESSION_LIFETIME_MS } from '../../domain/account/session-rules.js';
 import { MINUTE_MS } from '../../domain/dates.js';
 import { Refusal } from '../core/errors.js';
@@ -42,12 +41,12 @@ export async function openSession(ctx, db, userId, { deviceId } = {}) {
 
 /** `{ id, userId, verified, passwordAt, activeAt, createdAt }` in one round trip, or null once it has ended. */
 export async function findLiveSession(ctx, id) {
-	const [session] = await runPrepared(
-		ctx,
-		sql`select s.id, s.user_id as "userId", u.verified_at is not null as verified,
+	const [session] = await runPrepared(ctx, {
+		sql: `select s.id, s.user_id as "userId", u.verified_at is not null as verified,
 				s.password_at as "passwordAt", s.active_at as "activeAt", s.created_at as "createdAt"
-			from sessions s join users u on u.id = s.user_id where s.id = ${id}`,
-	);
+			from sessions s join users u on u.id = s.user_id where s.id = $1`,
+		parameters: [id],
+	});
 	return session && ctx.now() < endsAt(session) ? session : null;
 }
 

@@ -1,11 +1,10 @@
 const names = new Map();
 
 /**
- * Runs a Kysely query as a prepared statement, which PostgreSQL plans once per connection.
+ * Runs a compiled query as a prepared statement, which PostgreSQL plans once per connection.
  * For the few hot queries whose text never varies. Column names come back as the query spells them.
  */
-export async function runPrepared(ctx, query) {
-	const { sql: text, parameters } = query.compile(ctx.db);
+export async function runPrepared(ctx, { sql: text, parameters }) {
 	if (!names.has(text)) names.set(text, `prepared_${names.size}`);
 	return (await ctx.pool.query({ name: names.get(text), text, values: parameters })).rows;
 }

@@ -86,6 +86,8 @@ for (const [step, fault] of [
 		const demo = await server.signIn('demo');
 		const whole = await homeOf(demo);
 		t.mock.method(server.ctx.areas.coverage.home, step, fault);
+		// The requests of one second share a statement.
+		server.clock.advance({ seconds: 1 });
 		const logError = t.mock.method(server.ctx.log, 'error', () => {});
 
 		const { coverage: _lost, ...others } = whole;

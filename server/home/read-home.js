@@ -24,11 +24,29 @@ const selectPersonal = ({ userId, now }) => sql`
 		)
 	)`;
 
-/** One statement with a JSON column for each `[name, select]`. */
-async function selectColumns(scope, columns) {
+const CUSTOMER = Symbol('the customer who asks');
+
+/** One statement for any customer, with a JSON column for each `[name, select]`. */
+function compose({ ctx, now, today }, columns) {
+	const scope = { userId: CUSTOMER, now, today };
 	const list = columns.map(([name, select]) => sql`(${select(scope)}) as ${sql.raw(`"${name}"`)}`);
-	const [row] = await runPrepared(scope.ctx, sql`select ${sql.join(list)}`);
-	return row;
+	return sql`select ${sql.join(list)}`.compile(ctx.db);
+}
+
+const latest = new WeakMap();
+
+/** Composing the whole statement costs more than sending it, so the requests of one second share it. */
+function composeShared(scope, columns) {
+	const second = Math.floor(scope.now / 1000);
+	if (latest.get(scope.ctx)?.second !== second) {
+		latest.set(scope.ctx, { second, statement: compose(scope, columns) });
+	}
+	return latest.get(scope.ctx).statement;
+}
+
+async function run({ ctx, userId }, statement) {
+	const parameters = statement.parameters.map((value) => (value === CUSTOMER ? userId : value));
+	return (await runPrepared(ctx, { sql: statement.sql, parameters }))[0];
 }
 
 const logFailure = (ctx, section, error) => ctx.log.error({ err: error, section }, 'Home section failed');
@@ -38,12 +56,12 @@ async function readRow(scope, sections) {
 	const personal = ['personal', selectPersonal];
 	const columns = sections.map(([name, { select }]) => [name, select]);
 	try {
-		return await selectColumns(scope, [personal, ...columns]);
+		return await run(scope, composeShared(scope, [personal, ...columns]));
 	} catch {
-		const row = await selectColumns(scope, [personal]);
+		const row = await run(scope, compose(scope, [personal]));
 		for (const column of columns) {
 			try {
-				Object.assign(row, await selectColumns(scope, [column]));
+				Object.assign(row, await run(scope, compose(scope, [column])));
 			} catch (error) {
 				logFailure(scope.ctx, column[0], error);
 			}
