@@ -15,8 +15,6 @@ import { sendSms } from './sms.js';
 // A check has three steps: a code goes to the number; the right code, and then the provider's word, give a
 // token; the token allows one change. The provider is asked last, so nobody learns whose a number is.
 
-const seal = (ctx, details) => ctx.vault.encrypt(JSON.stringify(details));
-const unseal = (ctx, check) => JSON.parse(ctx.vault.decrypt(check.detailsEncrypted));
 const codeDigest = (ctx, id, code) => ctx.vault.digest(`code ${id} ${code}`);
 
 const spent = (code, what) => new Refusal(422, code, `${what} Ask for a new code.`);
@@ -36,7 +34,7 @@ export async function startCheck(ctx, request, details) {
 		.values({
 			id,
 			userId: request.userId,
-			detailsEncrypted: seal(ctx, details),
+			detailsEncrypted: ctx.vault.sealJson(details),
 			codeDigest: codeDigest(ctx, id, code),
 			createdAt: ctx.now(),
 		})
@@ -72,7 +70,8 @@ export const findAccountOf = (db, identityId) =>
 
 /** Returns the token, and the login ID of the account that this person already has, if any. */
 export async function confirmCheck(ctx, id, code) {
-	const details = unseal(ctx, await tryCode(ctx, id, code));
+	const { detailsEncrypted } = await tryCode(ctx, id, code);
+	const details = ctx.vault.openJson(detailsEncrypted);
 	const subscriber = await ctx.gateways.identity.findSubscriber(details);
 	if (!subscriber || subscriber.identityId !== (details.expectedIdentityId ?? subscriber.identityId)) {
 		const message = 'The carrier does not have this number under this name and birth date. Check them.';
@@ -82,7 +81,7 @@ export async function confirmCheck(ctx, id, code) {
 	await ctx.db
 		.updateTable('identityChecks')
 		.set({
-			detailsEncrypted: seal(ctx, { ...details, ...subscriber }),
+			detailsEncrypted: ctx.vault.sealJson({ ...details, ...subscriber }),
 			tokenDigest: ctx.vault.digest(identityToken),
 			confirmedAt: ctx.now(),
 		})
@@ -109,5 +108,5 @@ export async function spendIdentityToken(ctx, tx, request) {
 		.where((eb) => eb.or([eb('userId', 'is', null), eb('userId', '=', request.userId)]))
 		.returningAll()
 		.executeTakeFirstOrThrow(checkRequired);
-	return unseal(ctx, check);
+	return ctx.vault.openJson(check.detailsEncrypted);
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { createClient } from '../testing/client.js';
-import { eventually } from '../testing/helpers.js';
+import { eventually, outcome } from '../testing/helpers.js';
 import { startTestServer } from '../testing/start.js';
 
 const DEMO = { name: '김하늘', birthDate: '1988-07-01', mobile: '010-0000-0001' };
@@ -15,7 +15,6 @@ before(async () => {
 after(() => server.close());
 
 const post = (...args) => server.anonymous.post(...args);
-const outcome = ({ status, body }) => [status, body.code];
 const newPerson = () => ({ name: '정새봄', birthDate: '1990.3.4', mobile: `0105555${1000 + ++people}` });
 const start = (person) => server.anonymous.ok.post('/auth/identity-checks', person);
 const confirm = ({ id }, code = sms.codeFor(id)) => post(`/auth/identity-checks/${id}/confirm`, { code });

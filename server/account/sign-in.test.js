@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { once } from 'node:events';
 import { after, before, test } from 'node:test';
 import { createClient } from '../testing/client.js';
+import { outcome } from '../testing/helpers.js';
 import { startTestServer } from '../testing/start.js';
 
 const PASSWORD = 'demo-password';
@@ -13,7 +14,6 @@ const post = (...args) => server.anonymous.post(...args);
 const login = (loginId, password = PASSWORD, headers) => post('/auth/login', { loginId, password }, headers);
 const clientOf = ({ accessToken }) => createClient(`${server.url}/api`, accessToken);
 const newLoginId = async () => (await server.addCustomer()).user.loginId;
-const outcome = ({ status, body }) => [status, body.code];
 
 async function signedIn(loginId) {
 	const { body } = await login(loginId ?? (await newLoginId()));

@@ -15,5 +15,3 @@ export function useHealthText() {
 
 /** Whose it is, for a title. The customer's own needs no name. */
 export const familyName = ({ relation, name }) => relation !== 'self' && name;
-
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');

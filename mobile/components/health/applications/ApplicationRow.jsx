@@ -1,8 +1,9 @@
 import { HAPPY_PATH, isOpen, PROGRAMME_ID } from '@insurance-claims/domain/health/applications';
 import { Badge, Row, Steps } from '@/components/ui';
+import { dotted } from '@/lib/dotted';
 import { serviceIcon } from '../catalogue/icons';
 import { applicationPath } from '../paths';
-import { dotted, familyName, useHealthText } from '../useHealthText';
+import { familyName, useHealthText } from '../useHealthText';
 
 export const STATE_TONES = {
 	applied: 'link',

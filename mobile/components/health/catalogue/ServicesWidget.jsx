@@ -1,8 +1,9 @@
 import { PROGRAMME_ID } from '@insurance-claims/domain/health/applications';
 import { Row, Widget } from '@/components/ui';
+import { dotted } from '@/lib/dotted';
 import { useHasDraft } from '../form/drafts';
 import { programmePath, servicePath } from '../paths';
-import { dotted, useHealthText } from '../useHealthText';
+import { useHealthText } from '../useHealthText';
 import { serviceIcon } from './icons';
 import { canApply } from './standing';
 

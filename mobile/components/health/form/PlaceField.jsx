@@ -9,7 +9,8 @@ import { useController } from 'react-hook-form';
 import { useHospitalSearch } from '@/api/hospitals';
 import { Card, ChipGroup, Icon, IconButton, Row, Spinner, Text } from '@/components/ui';
 import { Field, FormError, Input } from '@/components/ui/forms';
-import { dotted, useHealthText } from '../useHealthText';
+import { dotted } from '@/lib/dotted';
+import { useHealthText } from '../useHealthText';
 
 const TYPING_PAUSE_MS = 300;
 const MAX_QUERY_LENGTH = 60;

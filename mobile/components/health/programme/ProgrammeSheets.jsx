@@ -3,7 +3,8 @@ import { METRICS } from '@insurance-claims/domain/health/readings';
 import { useDeleteReading, useSaveGoals, useSaveReading } from '@/api/healthProgrammes';
 import { Button, confirm, Text, toast } from '@/components/ui';
 import { FormError, FormSheet, useZodForm } from '@/components/ui/forms';
-import { dotted, familyName, useHealthText } from '../useHealthText';
+import { dotted } from '@/lib/dotted';
+import { familyName, useHealthText } from '../useHealthText';
 import { MeasureFields, typedMeasures } from './MeasureFields';
 import { hasMeasures } from './metrics';
 

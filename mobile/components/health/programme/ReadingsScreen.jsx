@@ -7,7 +7,8 @@ import { useFindReading, useProgrammes, useReadings } from '@/api/healthProgramm
 import { IconButton, Row, Screen, Spinner } from '@/components/ui';
 import { Calendar, FormError, Sheet } from '@/components/ui/forms';
 import { PagedList } from '@/components/ui/PagedList';
-import { dotted, familyName, useHealthText } from '../useHealthText';
+import { dotted } from '@/lib/dotted';
+import { familyName, useHealthText } from '../useHealthText';
 import { describeReading } from './metrics';
 import { CheckInSheet } from './ProgrammeSheets';
 import { ProgrammeView } from './ProgrammeView';

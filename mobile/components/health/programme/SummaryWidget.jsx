@@ -1,6 +1,7 @@
 import { METRICS } from '@insurance-claims/domain/health/readings';
 import { Row, Widget } from '@/components/ui';
-import { dotted, useHealthText } from '../useHealthText';
+import { dotted } from '@/lib/dotted';
+import { useHealthText } from '../useHealthText';
 import { describeMetric, METRIC_LOOKS, METRIC_NAMES } from './metrics';
 
 /** It says how a number moved, never whether that is good. */

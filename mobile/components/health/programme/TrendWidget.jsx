@@ -8,7 +8,8 @@ import { useTrend } from '@/api/healthProgrammes';
 import { TrendChart } from '@/components/charts/TrendChart';
 import { Card, ChipGroup, IconButton, QueryView, Spinner, Text, Touchable } from '@/components/ui';
 import { cn } from '@/lib/cn';
-import { dotted, useHealthText } from '../useHealthText';
+import { dotted } from '@/lib/dotted';
+import { useHealthText } from '../useHealthText';
 import { chartOf, describeMetric, METRIC_NAMES } from './metrics';
 
 const oneOf = (values, value) => (values.includes(value) ? value : values[0]);

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { TrendChart } from '@/components/charts/TrendChart';
 import { Widget } from '@/components/ui';
+import { dotted } from '@/lib/dotted';
 import { programmePath } from '../paths';
-import { dotted, familyName, useHealthText } from '../useHealthText';
+import { familyName, useHealthText } from '../useHealthText';
 import { chartOf, hasMeasures, readingOn } from './metrics';
 import { CheckInSheet } from './ProgrammeSheets';
 

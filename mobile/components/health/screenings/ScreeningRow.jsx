@@ -4,8 +4,9 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useState } from 'react';
 import { Button, Row } from '@/components/ui';
+import { dotted } from '@/lib/dotted';
 import { ApplySheet } from '../form/ApplySheet';
-import { dotted, useHealthText } from '../useHealthText';
+import { useHealthText } from '../useHealthText';
 
 const LOOKS = {
 	due: { icon: ClipboardCheck, tone: 'warning' },
