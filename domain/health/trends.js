@@ -32,7 +32,7 @@ const valuesOf = (readings, name) =>
 const eachMeasure = (compute) => Object.fromEntries(MEASURE_NAMES.map((name) => [name, compute(name)]));
 
 /** A day without a measure is left out of its average. It is unknown, not zero. */
-export const averagesOf = (readings) =>
+const averagesOf = (readings) =>
 	eachMeasure((name) => {
 		const values = valuesOf(readings, name);
 		return values.length

@@ -5,8 +5,8 @@ import { api, getJson } from './client';
 import { queryClient, refreshAreas } from './queryClient';
 import { useAction } from './useAction';
 
-export const profileKey = ['account', 'profile'];
-export const devicesKey = ['account', 'devices'];
+const profileKey = ['account', 'profile'];
+const devicesKey = ['account', 'devices'];
 
 // These are not actions: an action stores its body for a retry, and these hold passwords and codes.
 const post = async (url, body, config) => (await api.post(url, body, config)).data;

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { getJson } from './client';
 import { useAction } from './useAction';
 
-export const consentsKey = ['consents'];
+const consentsKey = ['consents'];
 
 // Giving or withdrawing a consent changes what these areas may show.
 const refreshes = ['consents', 'coverage', 'consultation', 'health', 'account', 'preferences'];

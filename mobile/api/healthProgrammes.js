@@ -7,7 +7,7 @@ import { usePagedQuery } from './usePagedQuery';
 
 const refreshes = ['health'];
 
-export const programmeKey = (id) => [...healthKey, 'programme', id];
+const programmeKey = (id) => [...healthKey, 'programme', id];
 export const programmeUrl = (id) => `/health-programmes/${id}`;
 const readingUrl = (id, date) => `${programmeUrl(id)}/readings/${date}`;
 
