@@ -59,7 +59,11 @@ test('messages, typing and read marks pass both ways, and the queue follows who 
 	const unreadNeed = async () =>
 		(await customer.ok.get('/home')).needs.find(({ kind }) => kind === 'unreadReply');
 	assert.deepEqual((await unreadNeed()).params, { count: 1 });
-	await socket.emitWithAck('thread:read', { seq: 2 });
+	await customer.ok.post('/home/snoozes', { needId: (await unreadNeed()).id });
+	assert.equal(await unreadNeed(), undefined);
+	await server.staff('consultant').ok.post(`/chat/threads/${threadId}/messages`, { text: '추가 답변' });
+	assert.deepEqual((await unreadNeed()).params, { count: 2 });
+	await socket.emitWithAck('thread:read', { seq: 3 });
 	assert.equal(await unreadNeed(), undefined);
 	assert.doesNotMatch(server.logs.join(''), /질문|답변/);
 });

@@ -8,7 +8,7 @@ const SETTLED_SHOWN_DAYS = 90;
 function needOf(claim) {
 	const need = (kind, link, params) => ({ id: `${kind}:${claim.id}`, kind, link, params });
 	if (claim.state === 'docsRequested') {
-		return need('docsRequested', `/claims/${claim.id}`, {
+		return need('docsRequested', `/claims/${claim.id}/documents`, {
 			claimNumber: claim.claimNumber,
 			dueDate: claim.dueDate ?? undefined,
 		});

@@ -75,7 +75,7 @@ test('a staff request is announced to the open app, and ranks above an overdue p
 	await eventually(() => assert.ok(changed.includes('claims')));
 	const { needs } = await homeOf(client);
 	assert.deepEqual(kinds(needs), ['docsRequested', 'premiumOverdue']);
-	assert.equal(needs[0].link, `/claims/${id}`);
+	assert.equal(needs[0].link, `/claims/${id}/documents`);
 });
 
 for (const [step, fault] of [

@@ -8,6 +8,7 @@ import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useTranslation } from 'react-i18next';
 import { useReclaimOffer } from '@/api/claims';
 import { useContracts } from '@/api/contracts';
+import { NoContracts } from '@/components/contracts/NoContracts';
 import { Card, QueryView, Row, Screen, Text, Widget } from '@/components/ui';
 import { RefreshFailed } from '@/components/ui/States';
 import { useClaimDrafts } from '@/hooks/useClaimDrafts';
@@ -63,34 +64,33 @@ export function ClaimStartScreen() {
 
 	return (
 		<Screen title={t('file')} onRefresh={refetch}>
-			<QueryView
-				query={{ ...ready, refetch }}
-				empty={{
-					title: t('start.noContractsTitle'),
-					message: t('start.noContractsMessage'),
-					action: { label: t('start.toHome'), href: '/' },
-				}}
-			>
-				{() => (
-					<>
-						<RefreshFailed query={{ isRefetchError: failed && !contracts.isError, refetch }} />
-						{source && canReclaim(source, format.today()) && <ReclaimCard source={source} drafts={drafts} />}
-						<Card className="py-2">
-							<Row
-								icon={FilePlus}
-								title={t('start.new')}
-								subtitle={t('start.newHint')}
-								onPress={() => openDraft(newId(), { fresh: '1', ...(contractId && { contractId }) })}
-							/>
-						</Card>
-						<DraftList drafts={drafts} />
-						<Widget title={t('start.prepare')}>
-							<Row icon={ReceiptText} tone="muted" title={t('start.prepareReceipt')} />
-							<Row icon={FileHeart} tone="muted" title={t('start.prepareDiagnosis')} />
-							<Row icon={Landmark} tone="muted" title={t('start.prepareAccount')} />
-						</Widget>
-					</>
-				)}
+			<QueryView query={{ ...ready, refetch }}>
+				{(owned) =>
+					owned.length === 0 ? (
+						<NoContracts />
+					) : (
+						<>
+							<RefreshFailed query={{ isRefetchError: failed && !contracts.isError, refetch }} />
+							{source && canReclaim(source, format.today()) && (
+								<ReclaimCard source={source} drafts={drafts} />
+							)}
+							<Card className="py-2">
+								<Row
+									icon={FilePlus}
+									title={t('start.new')}
+									subtitle={t('start.newHint')}
+									onPress={() => openDraft(newId(), { fresh: '1', ...(contractId && { contractId }) })}
+								/>
+							</Card>
+							<DraftList drafts={drafts} />
+							<Widget title={t('start.prepare')}>
+								<Row icon={ReceiptText} tone="muted" title={t('start.prepareReceipt')} />
+								<Row icon={FileHeart} tone="muted" title={t('start.prepareDiagnosis')} />
+								<Row icon={Landmark} tone="muted" title={t('start.prepareAccount')} />
+							</Widget>
+						</>
+					)
+				}
 			</QueryView>
 		</Screen>
 	);
