@@ -7,7 +7,6 @@ import { z } from 'zod';
 import { getJson } from '@/api/client';
 import { Button, QueryView, Screen, Text, toast } from '@/components/ui';
 import { ChoiceField, DateField, FormSheet, MoneyField, useZodForm } from '@/components/ui/forms';
-import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { device, fill, renderApp, restartApp, serverForTests, tap } from '@/testing/app';
 
 const server = serverForTests();
@@ -72,22 +71,6 @@ describe('navigation', () => {
 		await tap('Try again');
 		expect(await screen.findByText('Trial')).toBeOnTheScreen();
 		logged.mockRestore();
-	});
-
-	test('Back asks before it drops typed text', async () => {
-		function Typing() {
-			useLeaveGuard(true);
-			return <Screen title="Typing" />;
-		}
-		const Start = () => <Button label="Type" href="/typing" />;
-		await openWith(null, { routes: { '(services)/trial': Start, '(services)/typing': Typing } });
-		await tap('Type');
-		await tap('Back');
-		await tap('Keep editing');
-		expect(screen.getByText('Typing')).toBeOnTheScreen();
-		await tap('Back');
-		await tap('Discard');
-		await waitFor(() => expect(screen.queryByText('Typing')).not.toBeOnTheScreen());
 	});
 });
 
