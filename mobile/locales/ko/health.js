@@ -1,6 +1,6 @@
 export default {
 	title: '건강',
-	me: '본인',
+	me: '나',
 	person: '이용하실 분',
 	emergency: '응급 상황이라면 기다리지 말고 119에 전화해 주세요.',
 	cannotCall: '이 기기에서는 전화를 걸 수 없습니다. 전화번호: {{number}}',
