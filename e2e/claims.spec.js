@@ -70,7 +70,7 @@ test('acceptance check 4: a claim resumes at step 3, is filed with a photo, and 
 	await app.check();
 });
 
-test('acceptance checks 2 and 3: a re-claim takes six taps from Home, and is absent after 200 days', async ({
+test('acceptance check 2 and acceptance check 3: a re-claim takes six taps from Home, and is absent after 200 days', async ({
 	app,
 	page,
 	context,
